@@ -1,0 +1,1 @@
+export const applicationsErrorStatuses = {} as const;
