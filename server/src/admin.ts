@@ -1,0 +1,4 @@
+import { readConfig } from "./config";
+import { runAdmin } from "./runAdmin";
+
+process.exitCode = await runAdmin(() => readConfig(process.env));

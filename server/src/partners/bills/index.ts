@@ -1,0 +1,5 @@
+export const billsSettings = {};
+
+export function createBillNetwork(_config: object): null {
+    return null;
+}

@@ -1,0 +1,5 @@
+export const bureauSettings = {};
+
+export function createBureauClients(_config: object): null {
+    return null;
+}

@@ -1,0 +1,5 @@
+export const investSettings = {};
+
+export function createInvestmentPlatform(_config: object): null {
+    return null;
+}

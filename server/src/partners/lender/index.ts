@@ -1,0 +1,3 @@
+export function createLenderClient(): null {
+    return null;
+}

@@ -1,0 +1,5 @@
+export const paymentsSettings = {};
+
+export function createPaymentGateway(_config: object): null {
+    return null;
+}

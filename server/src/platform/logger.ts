@@ -1,0 +1,36 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { pino, type DestinationStream, type Logger } from "pino";
+
+export type { Logger };
+
+// Quoted input, PANs, digit runs (OTPs, phone and account numbers), and tokens.
+const SENSITIVE_TEXT = /"[^"]*[^a-z_"][^"]*"|[A-Za-z]{5}\d{4}[A-Za-z]|\d{6,}|[\w-]{43,}/g;
+const MAX_MESSAGE_LENGTH = 2000;
+
+interface ErrorSummary {
+    type: string;
+    message: string;
+    code?: unknown;
+    stack?: string;
+    cause?: ErrorSummary;
+}
+
+/** Describes `error` without query parameters or other user data, for logs and job output. */
+export function summarizeError(error: unknown): ErrorSummary {
+    if (!(error instanceof Error)) return { type: typeof error, message: "Non-error value thrown" };
+
+    const message =
+        error instanceof DrizzleQueryError ? `Failed query: ${error.query}` : error.message;
+    return {
+        type: error.name,
+        message: message.slice(0, MAX_MESSAGE_LENGTH).replace(SENSITIVE_TEXT, "[redacted]"),
+        code: "code" in error ? error.code : undefined,
+        stack: error.stack?.replace(error.message, ""),
+        cause: error.cause === undefined ? undefined : summarizeError(error.cause),
+    };
+}
+
+/** Always pass a message with `{ err }`: without one, pino logs the unredacted `err.message`. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+    return pino({ level, serializers: { err: summarizeError } }, destination);
+}
