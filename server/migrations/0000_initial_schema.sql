@@ -50,6 +50,44 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "bureau_pulls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bureau" text NOT NULL,
+	"trigger" text NOT NULL,
+	"outcome" text,
+	"requested_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bureau_rate_limits" (
+	"bureau" text PRIMARY KEY NOT NULL,
+	"next_slot_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bureau_states" (
+	"user_id" uuid NOT NULL,
+	"bureau" text NOT NULL,
+	"outcome" text,
+	"is_pending" boolean DEFAULT false NOT NULL,
+	"request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_refresh_at" timestamp with time zone,
+	"scheduled_at" timestamp with time zone,
+	"encrypted_session" "bytea",
+	"summary" json,
+	CONSTRAINT "bureau_states_user_id_bureau_pk" PRIMARY KEY("user_id","bureau")
+);
+--> statement-breakpoint
+CREATE TABLE "score_snapshots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bureau" text NOT NULL,
+	"score" integer,
+	"factors" jsonb NOT NULL,
+	"encrypted_report" "bytea" NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -67,8 +105,14 @@ CREATE TABLE "quota_uses" (
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bureau_pulls" ADD CONSTRAINT "bureau_pulls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bureau_states" ADD CONSTRAINT "bureau_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "bureau_pulls_user_id_requested_at_index" ON "bureau_pulls" USING btree ("user_id","requested_at");--> statement-breakpoint
+CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING btree ("bureau","scheduled_at");--> statement-breakpoint
+CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint
 CREATE INDEX "quota_uses_key_digest_used_at_index" ON "quota_uses" USING btree ("key_digest","used_at");
