@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 20;
 const RETRY_DELAY_MS = 500;
 
 /** Returns the milliseconds until the reserved slot, or undefined when none is within the horizon. */
-async function reserveSlot(
+export async function reserveSlot(
     { db, config }: Context,
     bureau: Bureau,
     trigger: PullTrigger,

@@ -15,6 +15,7 @@ import {
     findStateForUpdate,
     saveOutcome,
     saveState,
+    scheduleMismatchRechecks,
     type BureauState,
 } from "./states";
 import { storeReport } from "./storeReport";
@@ -108,6 +109,7 @@ export async function savePullResult(
     }
     await saveState(transaction, state, { encryptedSession });
     await storeReport(transaction, user.id, report);
+    await scheduleMismatchRechecks(transaction, user.id);
     return report.score === null ? "too_new" : "scored";
 }
 

@@ -38,17 +38,19 @@ async function findNewestSnapshot(
     return row && decodeSnapshot(context, row);
 }
 
-async function listLatestRows({ db }: Context, userId: string): Promise<SnapshotRow[]> {
+async function listLatestRows({ db, partners }: Context, userId: string): Promise<SnapshotRow[]> {
     const rows = await db
         .selectDistinctOn([scoreSnapshots.bureau])
         .from(scoreSnapshots)
         .where(eq(scoreSnapshots.userId, userId))
         .orderBy(scoreSnapshots.bureau, desc(scoreSnapshots.fetchedAt));
     // The query puts CIBIL first, and the stable sort keeps it there unless it has no score.
-    return rows.sort((a, b) => Number(a.score === null) - Number(b.score === null));
+    return rows
+        .filter(({ bureau }) => partners.bureaus.has(bureau))
+        .sort((a, b) => Number(a.score === null) - Number(b.score === null));
 }
 
-/** The latest snapshot of each bureau, the leading bureau first. */
+/** The latest snapshot of each configured bureau, the leading bureau first. */
 export async function listLatestSnapshots(context: Context, userId: string): Promise<Snapshot[]> {
     const rows = await listLatestRows(context, userId);
     return rows.map((row) => decodeSnapshot(context, row));

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addMilliseconds, DAY_MS } from "@seedhi/core/rules/calendar";
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { BureauSession } from "../../partners/bureau/bureauClient";
 import { bureauStates, type CompletedOutcome } from "./tables";
@@ -74,4 +74,21 @@ export function saveOutcome(
         ...(startsInterval ? { nextRefreshAt, scheduledAt: nextRefreshAt } : { scheduledAt: null }),
         ...changes,
     });
+}
+
+/** Once one bureau has confirmed the user, a mismatch at another is checked again each month. */
+export async function scheduleMismatchRechecks(
+    { db, clock }: Context,
+    userId: string,
+): Promise<void> {
+    await db
+        .update(bureauStates)
+        .set({ scheduledAt: addMilliseconds(clock.now(), REFRESH_INTERVAL_MS) })
+        .where(
+            and(
+                eq(bureauStates.userId, userId),
+                eq(bureauStates.outcome, "identity_mismatch"),
+                isNull(bureauStates.scheduledAt),
+            ),
+        );
 }

@@ -1,5 +1,5 @@
 import { LOSS_CODES, TYPE_CODES } from "./fileTemplate";
-import type { BureauRecord } from "./records";
+import type { HolderDetails } from "./records";
 import type { RenderedAccount, RenderedFile } from "./renderFile";
 
 const UNREPORTED = -1;
@@ -53,7 +53,7 @@ function formatTradeline(account: RenderedAccount): object {
 }
 
 /** Returns the `GetCustomerAssetsSuccess` element. */
-export function formatCibilReport(file: RenderedFile, holder: BureauRecord): object {
+export function formatCibilReport(file: RenderedFile, holder: HolderDetails): object {
     return {
         Asset: {
             Type: "SingleCreditReport",

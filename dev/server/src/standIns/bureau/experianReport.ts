@@ -1,6 +1,6 @@
 import { XMLBuilder } from "fast-xml-parser";
 import { LOSS_CODES, TYPE_CODES, type Product } from "./fileTemplate";
-import type { BureauRecord } from "./records";
+import type { HolderDetails } from "./records";
 import type { RenderedAccount, RenderedFile } from "./renderFile";
 
 const TOO_NEW_SCORE = 3;
@@ -27,7 +27,7 @@ function getStatusCode({ loss, closedOn, overdueAmount }: RenderedAccount): numb
     return overdueAmount > 0 ? STATUS_CODES.overdue : STATUS_CODES.active;
 }
 
-function formatAccount(account: RenderedAccount, holder: BureauRecord): object {
+function formatAccount(account: RenderedAccount, holder: HolderDetails): object {
     const { loss } = account;
     const [firstName, ...otherNames] = (holder.name ?? "").toUpperCase().split(" ");
     return {
@@ -65,7 +65,7 @@ function formatAccount(account: RenderedAccount, holder: BureauRecord): object {
 }
 
 /** Returns the `INProfileResponse` document. */
-export function formatExperianReport(file: RenderedFile, holder: BureauRecord): string {
+export function formatExperianReport(file: RenderedFile, holder: HolderDetails): string {
     return xmlBuilder.build({
         INProfileResponse: {
             Header: { SystemCode: 0, ReportDate: formatDate(file.reportDate) },

@@ -162,6 +162,7 @@ export const damagedTemplate: FileTemplate = {
             closedMonth: -24,
             loan: { principal: 42_000, ratePct: 16, tenureMonths: 18 },
             daysPastDue: { past: [0, 28, 58, 89, ...Array<number>(25).fill(0)] },
+            balances: { past: [0] },
             loss: { status: "settled", amount: 14_000 },
         },
         {

@@ -13,7 +13,7 @@ import {
 import { renderFile, type RenderedFile } from "./renderFile";
 
 /** The number on the `alternateMobile` and `mismatch` files, in place of the user's own. */
-export const OTHER_MOBILE = "9000000099";
+const OTHER_MOBILE = "9000000099";
 
 export const fileNameSchema = z.enum([
     "generated",
@@ -39,7 +39,7 @@ const TEMPLATES: Partial<Record<FileName, FileTemplate>> = {
     questions: typicalTemplate,
 };
 
-interface SearchDetails {
+export interface HolderDetails {
     pan: string;
     phone: string;
     name?: string;
@@ -47,7 +47,7 @@ interface SearchDetails {
 }
 
 /** What both bureaus hold for one PAN. */
-export interface BureauRecord extends SearchDetails {
+export interface BureauRecord extends HolderDetails {
     file: FileName;
     boundOn: CalendarDate;
     /** Replaces today's date in reports, so that past months can be pulled. */
@@ -64,7 +64,7 @@ export function openRecords({ openStore }: StandInEnvironment): Map<string, Bure
 
 export function bindRecord(
     environment: StandInEnvironment,
-    binding: SearchDetails & Pick<BureauRecord, "file" | "reportDate">,
+    binding: HolderDetails & Pick<BureauRecord, "file" | "reportDate">,
 ): BureauRecord {
     const records = openRecords(environment);
     const record: BureauRecord = {
@@ -86,7 +86,7 @@ export function bindRecord(
 export function searchRecord(
     environment: StandInEnvironment,
     bureau: Bureau,
-    details: SearchDetails,
+    details: HolderDetails,
 ): BureauRecord {
     const record =
         openRecords(environment).get(details.pan) ??
