@@ -23,6 +23,8 @@ export const authErrorStatuses = {
     identity_check_limit_reached: 429,
 } as const;
 
+export const OTP_RESEND_DELAY_SECONDS = 30;
+
 const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
 
 /** What the user must complete before the main screens open. */

@@ -2,6 +2,9 @@ import * as z from "zod";
 import { defineEndpoint } from "./endpoint";
 import { idParamsSchema, instantSchema } from "./fields";
 
+/** The app asks for renewal this many days before a bureau consent ends. */
+export const CONSENT_RENEWAL_NOTICE_DAYS = 14;
+
 const consentKindSchema = z.enum(["bureau_pull", "lender_share", "marketing"]);
 export type ConsentKind = z.output<typeof consentKindSchema>;
 

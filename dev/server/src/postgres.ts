@@ -48,9 +48,9 @@ async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
 
 /** Returns `DATABASE_URL`, or else a local default, after checking that its server answers. */
 export async function resolveDatabaseUrl(): Promise<string> {
-    const { DATABASE_URL } = process.env;
+    const configuredUrl = process.env.DATABASE_URL;
     const failures: string[] = [];
-    for (const databaseUrl of DATABASE_URL ? [DATABASE_URL] : DEFAULT_DATABASE_URLS) {
+    for (const databaseUrl of configuredUrl ? [configuredUrl] : DEFAULT_DATABASE_URLS) {
         try {
             await checkDatabaseExists(databaseUrl);
             return databaseUrl;

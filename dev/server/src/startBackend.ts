@@ -1,3 +1,4 @@
+import { buildConsole } from "@seedhi/console/buildConsole";
 import { readConfig } from "@seedhi/server/config";
 import { openContext } from "@seedhi/server/openContext";
 import { systemClock } from "@seedhi/server/platform/clock";
@@ -44,6 +45,7 @@ export async function startBackend({
     });
     await standIns.listen({ host: listenHost, port: standInPort });
 
+    await buildConsole();
     const isSeeded = await claimDatabaseForSeeding(databaseUrl);
     const config = readConfig({
         ...getDevSettings({ databaseUrl, ...loopbackUrls }),
@@ -64,5 +66,5 @@ export async function startBackend({
         await standIns.close();
         await closeContext();
     }
-    return { apiUrl, standInUrl, loopbackUrls, isSeeded, stopBackend };
+    return { context, apiUrl, standInUrl, loopbackUrls, isSeeded, stopBackend };
 }

@@ -53,3 +53,8 @@ export function findDateOfBirthIssue(
     if (age < MIN_USER_AGE) return "dob_underage";
     return age > MAX_USER_AGE ? "dob_implausible" : null;
 }
+
+/** Returns the day-first text that a date field shows, such as `05/03/1990`. */
+export function formatTypedDate(date: CalendarDate): string {
+    return date.split("-").reverse().join("/");
+}

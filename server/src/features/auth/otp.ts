@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { OTP_RESEND_DELAY_SECONDS } from "@seedhi/core/api/auth";
 import { ApiError } from "@seedhi/core/api/errors";
 import { addMilliseconds, DAY_MS, HOUR_MS, SECOND_MS } from "@seedhi/core/rules/calendar";
 import { OTP_LENGTH } from "@seedhi/core/rules/input/identity";
@@ -9,14 +10,17 @@ import { consumeQuota, type QuotaLimit } from "../../platform/quota";
 import { otpChallenges } from "./tables";
 
 const OTP_LIFETIME_SECONDS = 300;
-const RESEND_DELAY_SECONDS = 30;
 const MAX_ATTEMPTS = 5;
 
 // Longest window first, so that the error names the limit that takes longest to clear.
 const PHONE_LIMITS: QuotaLimit[] = [
     { maxUses: 10, windowMs: DAY_MS, errorCode: "otp_limit_reached" },
     { maxUses: 5, windowMs: HOUR_MS, errorCode: "otp_limit_reached" },
-    { maxUses: 1, windowMs: RESEND_DELAY_SECONDS * SECOND_MS, errorCode: "otp_resend_too_soon" },
+    {
+        maxUses: 1,
+        windowMs: OTP_RESEND_DELAY_SECONDS * SECOND_MS,
+        errorCode: "otp_resend_too_soon",
+    },
 ];
 
 function createDigests({ cipher }: Context, phone: string, otp: string) {
@@ -54,7 +58,7 @@ export async function sendOtp(context: Context, phone: string, ipAddress: string
         context.log.error({ err }, "OTP delivery failed");
         throw new ApiError("sms_unavailable");
     });
-    return { resendAfterSeconds: RESEND_DELAY_SECONDS, expiresInSeconds: OTP_LIFETIME_SECONDS };
+    return { resendAfterSeconds: OTP_RESEND_DELAY_SECONDS, expiresInSeconds: OTP_LIFETIME_SECONDS };
 }
 
 /** Call this outside a transaction: a rollback would discard the count of a wrong attempt. */

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../types";
+
+export type DisputesRoutes = Record<never, undefined>;
+
+export const disputesScreens: ScreenMap<DisputesRoutes> = {};

@@ -1,0 +1,3 @@
+export default function PossibleErrorsRow(_props: { snapshotId: string }) {
+    return null;
+}

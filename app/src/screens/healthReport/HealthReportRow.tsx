@@ -1,0 +1,3 @@
+export default function HealthReportRow(_props: { snapshotId: string }) {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function ScoreNextStepsSection(_props: { snapshotId: string }) {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function ReportDownloadRow(_props: { snapshotId: string }) {
+    return null;
+}

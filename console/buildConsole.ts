@@ -1,0 +1,3 @@
+export function buildConsole(): Promise<void> {
+    return Promise.resolve();
+}

@@ -1,0 +1,3 @@
+export function createLocalSubscriptionService() {
+    return {};
+}

@@ -1,0 +1,3 @@
+import type { MemoryServer } from "./memoryServer";
+
+export function addDisputesRecords(_server: MemoryServer): void {}

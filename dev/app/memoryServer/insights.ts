@@ -1,0 +1,3 @@
+import type { MemoryServer } from "./memoryServer";
+
+export function addInsightsRecords(_server: MemoryServer): void {}

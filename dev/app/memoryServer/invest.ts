@@ -1,0 +1,3 @@
+import type { MemoryServer } from "./memoryServer";
+
+export function addInvestRecords(_server: MemoryServer): void {}

@@ -1,0 +1,3 @@
+import type { MemoryServer } from "./memoryServer";
+
+export function addOffersRecords(_server: MemoryServer): void {}
