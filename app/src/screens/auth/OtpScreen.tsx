@@ -1,4 +1,5 @@
 import { OTP_RESEND_DELAY_SECONDS } from "@seedhi/core/api/auth";
+import { hasErrorCode } from "@seedhi/core/api/errors";
 import { formatMobile, parseOtp } from "@seedhi/core/rules/input/identity";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,7 @@ import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import DetailPage from "../../components/DetailPage";
 import ErrorNotice from "../../components/ErrorNotice";
-import TextField from "../../components/TextField";
+import OtpField from "../../components/OtpField";
 import type { ScreenProps } from "../../navigation/types";
 import { useRequestOtp, useVerifyOtp } from "../../queries/auth";
 import { usePreferences } from "../../queries/preferences";
@@ -29,7 +30,10 @@ export default function OtpScreen({ route }: ScreenProps<"Otp">) {
         if (!parsed.ok) return setErrorCause(parsed.cause);
         if (verification.isPending) return;
         resend.reset();
-        verification.mutate({ body: { phone, otp: parsed.value, deviceName, language } });
+        verification.mutate(
+            { body: { phone, otp: parsed.value, deviceName, language } },
+            { onError: (error) => hasErrorCode(error, "otp_wrong") && setText("") },
+        );
     }
 
     function handleTextChange(typedText: string): void {
@@ -56,17 +60,7 @@ export default function OtpScreen({ route }: ScreenProps<"Otp">) {
             }
         >
             <AppText tone="muted">{t("otp.sentTo", { phone: formatMobile(phone) })}</AppText>
-            <TextField
-                isLarge
-                autoFocus
-                label={t("fields.otp")}
-                value={text}
-                onChangeText={handleTextChange}
-                errorCause={errorCause}
-                placeholder="••••••"
-                inputMode="numeric"
-                autoComplete="one-time-code"
-            />
+            <OtpField digits={text} onChange={handleTextChange} errorCause={errorCause} />
             <ErrorNotice error={verification.error ?? resend.error} />
             {remainingSeconds > 0 ? (
                 <AppText tone="muted" className="py-3 text-center">

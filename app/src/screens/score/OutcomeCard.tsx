@@ -47,6 +47,7 @@ export default function OutcomeCard({ bureauScore: { bureau, outcome } }: Outcom
                 />
             )}
             {(outcome === "no_file" || outcome === "identity_mismatch") && <SentDetails />}
+            {outcome === "identity_mismatch" && <RefreshButton label={t("common:actions.retry")} />}
         </EmptyState>
     );
 }

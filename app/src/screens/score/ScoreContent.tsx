@@ -54,6 +54,11 @@ export default function ScoreContent({ overview }: ScoreContentProps) {
             )}
             <ConsentPrompt overview={overview} />
             <OutcomeCard bureauScore={selected} />
+            {bureauScores
+                .filter(({ bureau, challenge }) => challenge !== null && bureau !== selected.bureau)
+                .map((entry) => (
+                    <OutcomeCard key={entry.bureau} bureauScore={entry} />
+                ))}
             {isNewToCredit && <StarterPathSection />}
             {isNewToCredit && <SecuredCardsSection />}
             {snapshotId !== null && factors !== null && (

@@ -1,7 +1,9 @@
 import { otpAnswerSchema } from "@seedhi/core/api/score";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import FormField from "../../../components/FormField";
+import OtpField from "../../../components/OtpField";
 import { useSchemaForm } from "../../../utils/useSchemaForm";
+import RefreshButton from "../RefreshButton";
 import type { ChallengeFormProps } from "./challengeForm";
 
 export default function BureauOtpForm({ onAnswer, renderPage }: ChallengeFormProps) {
@@ -11,16 +13,16 @@ export default function BureauOtpForm({ onAnswer, renderPage }: ChallengeFormPro
         { kind: "otp", otp: "" },
         onAnswer,
     );
+    const {
+        field: { value, onChange },
+        fieldState,
+    } = useController({ control, name: "otp" });
+
     return renderPage(
-        <FormField
-            isLarge
-            control={control}
-            name="otp"
-            label={t("fields.otp")}
-            placeholder="••••••"
-            inputMode="numeric"
-            autoComplete="one-time-code"
-        />,
+        <>
+            <OtpField digits={value} onChange={onChange} errorCause={fieldState.error?.message} />
+            <RefreshButton label={t("otp.resend")} />
+        </>,
         submitForm,
     );
 }
