@@ -4,7 +4,7 @@ import { privacySettings } from "./features/privacy/settings";
 import { scoreSettings } from "./features/score/settings";
 import { subscriptionSettings } from "./features/subscription/settings";
 import { billsSettings } from "./partners/bills";
-import { bureauSettings } from "./partners/bureau";
+import { bureauSettings, listBureauSettingIssues } from "./partners/bureau";
 import { investSettings } from "./partners/invest";
 import { paymentsSettings } from "./partners/payments";
 import { smsSettings } from "./partners/sms";
@@ -32,11 +32,13 @@ export class ConfigError extends Error {}
 export function readConfig(environment: Record<string, string | undefined>): Config {
     const presentEntries = Object.entries(environment).filter(([, value]) => value !== "");
     const result = configSchema.safeParse(Object.fromEntries(presentEntries));
-    if (result.success) return result.data;
-
-    const lines = result.error.issues.map(({ path, message }) => {
-        const name = String(path[0]);
-        return `  ${name}: ${environment[name] ? message : "is required"}`;
-    });
-    throw new ConfigError(["Invalid settings (see docs/operations.md):", ...lines].join("\n"));
+    const issues = [
+        ...(result.error?.issues ?? []).map(({ path, message }) => {
+            const name = String(path[0]);
+            return `${name}: ${environment[name] ? message : "is required"}`;
+        }),
+        ...listBureauSettingIssues(environment),
+    ];
+    if (result.success && issues.length === 0) return result.data;
+    throw new ConfigError(["Invalid settings (see docs/operations.md):", ...issues].join("\n  "));
 }

@@ -7,6 +7,7 @@ import { createCipher } from "./platform/cipher";
 import { systemClock } from "./platform/clock";
 import { createDatabase, createPool } from "./platform/database";
 import { createQueueConnection } from "./platform/jobs";
+import { verifyKeys } from "./platform/keyCheck";
 import { createLogger } from "./platform/logger";
 import { migrateDatabase } from "./platform/migrate";
 
@@ -34,11 +35,15 @@ export async function openContext(
     );
 
     const cipher = createCipher(config.ENCRYPTION_KEYS, config.HASH_SECRET);
-    return {
-        context: { config, db, boss, clock, cipher, partners, features, log },
-        async closeContext() {
-            await boss.stop({ graceful: false });
-            await pool.end();
-        },
-    };
+    const context = { config, db, boss, clock, cipher, partners, features, log };
+    async function closeContext(): Promise<void> {
+        await boss.stop({ graceful: false });
+        await pool.end();
+    }
+
+    await verifyKeys(context).catch(async (error: unknown) => {
+        await closeContext();
+        throw error;
+    });
+    return { context, closeContext };
 }

@@ -65,3 +65,18 @@ export const platformSettings = {
     REQUESTS_PER_MINUTE_PER_IP: defineCountSetting(6000),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 };
+
+/** An optional partner's settings must be all present or all absent. Returns `NAME: reason` lines. */
+export function listMissingGroupSettings(
+    group: z.ZodObject,
+    environment: Record<string, unknown>,
+): string[] {
+    const presentName = Object.keys(group.shape).find((name) => environment[name]);
+    if (!presentName) return [];
+    return Object.entries(group.shape)
+        .filter(
+            ([name, schema]) =>
+                !environment[name] && !z.safeParse(schema as z.ZodType, undefined).success,
+        )
+        .map(([name]) => `${name}: is required when ${presentName} is set`);
+}

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instantColumn } from "./columns";
 
 export const quotaUses = pgTable(
@@ -18,3 +18,8 @@ export const idempotencyKeys = pgTable(
     },
     (table) => [primaryKey({ columns: [table.userId, table.key] })],
 );
+
+export const keyChecks = pgTable("key_checks", {
+    keyId: integer().primaryKey(),
+    digest: text().notNull(),
+});
