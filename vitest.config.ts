@@ -2,6 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
     test: {
+        reporters: ["default", ["json", { outputFile: "test-results/node.json" }]],
         projects: [
             { test: { name: "core", include: ["core/**/*.test.ts"], testTimeout: 30_000 } },
             {

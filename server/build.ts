@@ -7,6 +7,7 @@ await build({
     entryNames: "[name]",
     outdir: "dist",
     bundle: true,
+    sourcemap: true,
     platform: "node",
     target: "node20",
     format: "esm",

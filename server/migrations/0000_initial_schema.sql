@@ -122,6 +122,11 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "key_checks" (
+	"key_id" integer PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quota_uses" (
 	"key_digest" text NOT NULL,
 	"used_at" timestamp with time zone NOT NULL
