@@ -1,0 +1,9 @@
+import type { AdverseStatus, CreditAccount } from "../../api/creditReport";
+
+export function hasStatus(account: CreditAccount, ...statuses: AdverseStatus[]): boolean {
+    return account.adverseStatuses.some((status) => statuses.includes(status));
+}
+
+export function isInGoodStanding({ overdueAmount, adverseStatuses }: CreditAccount): boolean {
+    return overdueAmount === 0 && adverseStatuses.length === 0;
+}

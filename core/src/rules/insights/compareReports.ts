@@ -1,0 +1,68 @@
+import { CHANGE_CODES, type ReportChange } from "../../api/changes";
+import type { CreditEnquiry, CreditReport } from "../../api/creditReport";
+import { isInEnquiryWindow, listRecentEnquiries } from "../score/enquiryWindow";
+import { calculateUtilisation } from "../score/utilisation";
+import { compareAccounts } from "./compareAccounts";
+import { summarizeEnquiry } from "./enquirySummary";
+import { matchEnquiries } from "./matchAccounts";
+import { createChange } from "./reportChange";
+
+function compareUtilisation(previous: CreditReport, current: CreditReport): ReportChange[] {
+    const previousPct = calculateUtilisation(previous.accounts).utilisationPct;
+    const currentPct = calculateUtilisation(current.accounts).utilisationPct;
+    if (previousPct === null || currentPct === null) return [];
+    const [from, to] = [Math.floor(previousPct), Math.floor(currentPct)];
+    if (from === to) return [];
+    return [createChange(to > from ? "utilisation_rose" : "utilisation_fell", { from, to })];
+}
+
+function countRecentEnquiries(report: CreditReport): number {
+    return report.unlistedEnquiryCount ?? listRecentEnquiries(report).length;
+}
+
+function compareEnquiryCounts(previous: CreditReport, current: CreditReport): ReportChange[] {
+    const [from, to] = [countRecentEnquiries(previous), countRecentEnquiries(current)];
+    if (from === to) return [];
+    const change = createChange("enquiry_count_changed", { from, to });
+    return [{ ...change, effect: to > from ? "hurts" : "helps" }];
+}
+
+function describeEnquiries(code: ReportChange["code"], enquiries: CreditEnquiry[]): ReportChange[] {
+    return enquiries.map((enquiry) => ({
+        enquiry: summarizeEnquiry(enquiry),
+        ...createChange(code),
+    }));
+}
+
+function compareEnquiries(previous: CreditReport, current: CreditReport): ReportChange[] {
+    if (previous.unlistedEnquiryCount || current.unlistedEnquiryCount) {
+        return compareEnquiryCounts(previous, current);
+    }
+    const isCounted = ({ enquiredOn }: CreditEnquiry) =>
+        isInEnquiryWindow(enquiredOn, current.reportDate);
+    const { leftOnly, rightOnly } = matchEnquiries(previous.enquiries, current.enquiries);
+    const agedOut = listRecentEnquiries(previous).filter((enquiry) => !isCounted(enquiry));
+    return [
+        ...describeEnquiries("enquiry_added", rightOnly.filter(isCounted)),
+        ...describeEnquiries("enquiry_removed", leftOnly.filter(isCounted)),
+        ...describeEnquiries("enquiry_aged_out", agedOut),
+    ];
+}
+
+/** Lists what differs between two reports of one bureau, the most significant change first. */
+export function compareReports(previous: CreditReport, current: CreditReport): ReportChange[] {
+    return [
+        ...compareAccounts(previous.accounts, current.accounts),
+        ...compareUtilisation(previous, current),
+        ...compareEnquiries(previous, current),
+    ].sort(
+        (a, b) =>
+            CHANGE_CODES.indexOf(a.code) - CHANGE_CODES.indexOf(b.code) ||
+            (b.values.difference ?? 0) - (a.values.difference ?? 0),
+    );
+}
+
+export function isScoreChangeUnexplained(scoreChange: number, changes: ReportChange[]): boolean {
+    const expectedEffect = scoreChange > 0 ? "helps" : "hurts";
+    return scoreChange !== 0 && !changes.some(({ effect }) => effect === expectedEffect);
+}
