@@ -113,6 +113,31 @@ CREATE TABLE "score_snapshots" (
 	"fetched_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "staff_access_log" (
+	"staff_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"accessed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"encrypted_totp_secret" "bytea" NOT NULL,
+	"last_totp_counter" integer,
+	"created_at" timestamp with time zone NOT NULL,
+	"disabled_at" timestamp with time zone,
+	CONSTRAINT "staff_members_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -140,6 +165,9 @@ ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bureau_pulls" ADD CONSTRAINT "bureau_pulls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_states" ADD CONSTRAINT "bureau_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_access_log" ADD CONSTRAINT "staff_access_log_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_access_log" ADD CONSTRAINT "staff_access_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -150,4 +178,6 @@ CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> 
 CREATE INDEX "bureau_pulls_user_id_requested_at_index" ON "bureau_pulls" USING btree ("user_id","requested_at");--> statement-breakpoint
 CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING btree ("bureau","scheduled_at");--> statement-breakpoint
 CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint
+CREATE INDEX "staff_access_log_user_id_index" ON "staff_access_log" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "staff_access_log_accessed_at_index" ON "staff_access_log" USING btree ("accessed_at");--> statement-breakpoint
 CREATE INDEX "quota_uses_key_digest_used_at_index" ON "quota_uses" USING btree ("key_digest","used_at");
