@@ -1,5 +1,6 @@
 import formBody from "@fastify/formbody";
 import Fastify, { type FastifyInstance } from "fastify";
+import { authenticatorStandIn } from "./authenticator";
 import { billsStandIn } from "./bills";
 import { bureauStandIn } from "./bureau";
 import { investStandIn } from "./invest";
@@ -16,6 +17,7 @@ const standIns = [
     paymentsStandIn,
     billsStandIn,
     investStandIn,
+    authenticatorStandIn,
 ];
 
 export function getStandInSettings(standInUrl: string): Record<string, string> {
