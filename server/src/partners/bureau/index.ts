@@ -4,21 +4,12 @@ import { createCibilClient } from "./cibil/client";
 import { createCibilTransport } from "./cibil/transport";
 import { createExperianClient } from "./experian/client";
 import { createExperianTransport } from "./experian/transport";
-import {
-    cibilSchema,
-    cibilTlsSchema,
-    experianGatewaySchema,
-    experianSchema,
-    listBureauSettingIssues,
-} from "./settings";
+import { cibilSchema, cibilTlsSchema, experianGatewaySchema, experianSchema } from "./settings";
 
 export { bureauSettings, listBureauSettingIssues } from "./settings";
 
 /** Returns the client of each configured bureau, CIBIL first. */
 export function createBureauClients(config: Record<string, unknown>): Map<Bureau, BureauClient> {
-    const issues = listBureauSettingIssues(config);
-    if (issues.length > 0) throw new Error(`Invalid bureau settings: ${issues.join("; ")}`);
-
     const clients = new Map<Bureau, BureauClient>();
     const cibil = cibilSchema.safeParse(config).data;
     if (cibil) {

@@ -1,5 +1,9 @@
 import * as z from "zod";
-import { requiredSetting, secureUrlSetting } from "../../platform/settings";
+import {
+    listMissingGroupSettings,
+    requiredSetting,
+    secureUrlSetting,
+} from "../../platform/settings";
 
 export const cibilSchema = z.object({
     CIBIL_URL: secureUrlSetting,
@@ -45,20 +49,10 @@ export const bureauSettings = {
 };
 
 /** Each group of settings must be complete or absent, and at least one bureau must be present. */
-export function listBureauSettingIssues(settings: Record<string, unknown>): string[] {
-    const findPresentName = (group: z.ZodObject) =>
-        Object.keys(group.shape).find((name) => settings[name]);
-
-    const issues = [cibilSchema, cibilTlsSchema, experianSchema, experianGatewaySchema].flatMap(
-        (group) => {
-            const presentName = findPresentName(group);
-            if (!presentName) return [];
-            return Object.entries(group.shape)
-                .filter(([name, schema]) => !settings[name] && !(schema instanceof z.ZodOptional))
-                .map(([name]) => `${name}: is required when ${presentName} is set`);
-        },
-    );
-    if (!findPresentName(cibilSchema) && !findPresentName(experianSchema)) {
+export function listBureauSettingIssues(environment: Record<string, string | undefined>): string[] {
+    const groups = [cibilSchema, cibilTlsSchema, experianSchema, experianGatewaySchema];
+    const issues = groups.flatMap((group) => listMissingGroupSettings(group, environment));
+    if (!environment.CIBIL_URL && !environment.EXPERIAN_MATCH_URL) {
         issues.push("CIBIL_URL or EXPERIAN_MATCH_URL: the settings of one bureau are required");
     }
     return issues;
