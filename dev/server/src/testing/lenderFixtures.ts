@@ -1,0 +1,40 @@
+import type { DocumentType, ProductCategory } from "@seedhi/core/api/lenders";
+import { EMPTY_CRITERIA, type Criteria } from "@seedhi/core/rules/eligibility/criteria";
+import { findPartnerConnection } from "@seedhi/server/features/lenders/partners";
+import { saveLenderPolicies } from "@seedhi/server/features/lenders/policies";
+import { getProduct, upsertProducts } from "@seedhi/server/features/lenders/products";
+import { addDevPartner, buildDevLender, devLenders } from "../seed/lenders";
+import type { TestServer } from "./testServer";
+
+interface ProductFixture {
+    id: string;
+    lenderId?: string;
+    category?: ProductCategory;
+    name?: string;
+    isSecured?: boolean;
+    criteria?: Partial<Criteria>;
+    pincodePrefixes?: string[];
+    requiredDocuments?: DocumentType[];
+}
+
+/** Stores an active product with a lender's policy. By default it is a card of Nilgiri Bank. */
+export async function createPartnerProduct(
+    { context, standInUrl }: TestServer,
+    fixture: ProductFixture,
+) {
+    const { id, lenderId = "nilgiri-bank", category = "card", name = id, isSecured } = fixture;
+    if (!(await findPartnerConnection(context, lenderId))) {
+        const lender = devLenders.find((devLender) => devLender.id === lenderId);
+        await addDevPartner(context, standInUrl, lender ?? buildDevLender(lenderId, "bank"));
+    }
+    await upsertProducts(context, [{ id, lenderId, category, name, isSecured, isActive: true }]);
+    await saveLenderPolicies(context, [
+        {
+            productId: id,
+            criteria: { ...EMPTY_CRITERIA, minAge: 18, ...fixture.criteria },
+            pincodePrefixes: fixture.pincodePrefixes ?? null,
+            requiredDocuments: fixture.requiredDocuments ?? [],
+        },
+    ]);
+    return getProduct(context, id);
+}
