@@ -87,6 +87,22 @@ CREATE TABLE "products" (
 	"required_documents" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"description" text NOT NULL,
+	"reference" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"checkout_url" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"next_poll_at" timestamp with time zone,
+	CONSTRAINT "charges_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
@@ -192,6 +208,7 @@ ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_policies" ADD CONSTRAINT "product_policies_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_lender_id_lenders_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."lenders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_pulls" ADD CONSTRAINT "bureau_pulls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_states" ADD CONSTRAINT "bureau_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +223,8 @@ CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at"
 CREATE UNIQUE INDEX "disputes_user_id_bureau_reason_entry_key_index" ON "disputes" USING btree ("user_id","bureau","reason","entry_key") WHERE "disputes"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category");--> statement-breakpoint
+CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "charges_next_poll_at_index" ON "charges" USING btree ("next_poll_at") WHERE "charges"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "bureau_pulls_user_id_requested_at_index" ON "bureau_pulls" USING btree ("user_id","requested_at");--> statement-breakpoint
 CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING btree ("bureau","scheduled_at");--> statement-breakpoint
 CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint

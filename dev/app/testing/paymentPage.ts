@@ -1,3 +1,3 @@
 export function createFakePaymentPage() {
-    return {};
+    return { openCheckout: jest.fn((_checkoutUrl: string) => Promise.resolve()) };
 }
