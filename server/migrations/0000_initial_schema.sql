@@ -6,7 +6,7 @@ CREATE TABLE "alerts" (
 	"encrypted_values" "bytea" NOT NULL,
 	"subject_id" text,
 	"dedupe_key" text NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone,
 	CONSTRAINT "alerts_userId_kind_dedupeKey_unique" UNIQUE("user_id","kind","dedupe_key")
 );
@@ -51,12 +51,10 @@ CREATE TABLE "disputes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"bureau" text NOT NULL,
-	"reason" text NOT NULL,
-	"entry_key" text NOT NULL,
 	"encrypted_claim" "bytea" NOT NULL,
 	"filed_on" date,
-	"created_at" timestamp with time zone NOT NULL,
-	"resolved_at" timestamp with time zone
+	"outcome" text,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lenders" (
@@ -182,6 +180,16 @@ CREATE TABLE "staff_sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "subscriptions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"period_end" date,
+	"cancelled_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_chargeId_unique" UNIQUE("charge_id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -215,12 +223,13 @@ ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_f
 ALTER TABLE "staff_access_log" ADD CONSTRAINT "staff_access_log_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_access_log" ADD CONSTRAINT "staff_access_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_due_at_index" ON "alerts" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "disputes_user_id_bureau_reason_entry_key_index" ON "disputes" USING btree ("user_id","bureau","reason","entry_key") WHERE "disputes"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category");--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
@@ -230,4 +239,5 @@ CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING 
 CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint
 CREATE INDEX "staff_access_log_user_id_index" ON "staff_access_log" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_access_log_accessed_at_index" ON "staff_access_log" USING btree ("accessed_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quota_uses_key_digest_used_at_index" ON "quota_uses" USING btree ("key_digest","used_at");

@@ -1,7 +1,13 @@
 import * as z from "zod";
 import { bureauSchema, creditAccountSchema, creditEnquirySchema } from "./creditReport";
 import { defineEndpoint } from "./endpoint";
-import { calendarDateSchema, idParamsSchema, instantSchema, moneySchema } from "./fields";
+import {
+    calendarDateSchema,
+    emptyResponseSchema,
+    idParamsSchema,
+    instantSchema,
+    moneySchema,
+} from "./fields";
 
 export const alertsErrorStatuses = {} as const;
 
@@ -53,11 +59,25 @@ const alertSchema = z.object({
     /** The id of the snapshot, dispute or application that the alert opens. */
     subjectId: z.string().nullable(),
     isRead: z.boolean(),
-    createdAt: instantSchema,
+    dueAt: instantSchema,
 });
 export type Alert = z.output<typeof alertSchema>;
 
-const unreadCountSchema = z.object({ unreadCount: z.int() });
+/** The kinds that are created ahead of their time. */
+export const scheduledKindSchema = z.enum([
+    "consent_expiring",
+    "dispute_overdue",
+    "subscription_ending",
+    "subscription_past_due",
+]);
+export type ScheduledKind = z.output<typeof scheduledKindSchema>;
+
+const alertSummarySchema = z.object({
+    unreadCount: z.int(),
+    /** Alerts that are not yet due, soonest first. The app schedules local notifications for them. */
+    upcoming: z.array(z.object({ kind: scheduledKindSchema, dueAt: instantSchema })),
+});
+export type AlertSummary = z.output<typeof alertSummarySchema>;
 
 export const listAlertsEndpoint = defineEndpoint({
     method: "GET",
@@ -67,12 +87,12 @@ export const listAlertsEndpoint = defineEndpoint({
     response: z.object({ alerts: z.array(alertSchema) }),
 });
 
-export const countUnreadAlertsEndpoint = defineEndpoint({
+export const getAlertSummaryEndpoint = defineEndpoint({
     method: "GET",
-    path: "/alerts/unread",
-    summary: "Count the unread alerts",
+    path: "/alerts/summary",
+    summary: "Count the unread alerts and list the times of upcoming ones",
     access: "user",
-    response: unreadCountSchema,
+    response: alertSummarySchema,
 });
 
 export const markAlertReadEndpoint = defineEndpoint({
@@ -81,7 +101,7 @@ export const markAlertReadEndpoint = defineEndpoint({
     summary: "Mark one alert as read",
     access: "user",
     params: idParamsSchema,
-    response: unreadCountSchema,
+    response: emptyResponseSchema,
 });
 
 export const markAllAlertsReadEndpoint = defineEndpoint({
@@ -89,5 +109,5 @@ export const markAllAlertsReadEndpoint = defineEndpoint({
     path: "/alerts/read",
     summary: "Mark every alert as read",
     access: "user",
-    response: unreadCountSchema,
+    response: emptyResponseSchema,
 });

@@ -1,17 +1,22 @@
 import {
-    countUnreadAlertsEndpoint,
+    getAlertSummaryEndpoint,
     listAlertsEndpoint,
     markAlertReadEndpoint,
     markAllAlertsReadEndpoint,
 } from "@seedhi/core/api/alerts";
 import { eq } from "drizzle-orm";
 import type { Feature } from "../../feature";
+import { handleEvent } from "../../platform/events";
 import { scheduleJob } from "../../platform/jobs";
 import { defineUserData } from "../../platform/userData";
+import { consentGranted, consentRevoked } from "../consents/events";
+import { reportStored } from "../score/events";
+import { rescheduleConsentAlert } from "./consentAlerts";
+import { createReportAlerts } from "./reportAlerts";
 import {
-    countUnreadAlerts,
     decodeAlert,
     deleteExpiredAlerts,
+    getAlertSummary,
     listAlerts,
     markAlertRead,
     markAllAlertsRead,
@@ -20,24 +25,25 @@ import { alerts } from "./tables";
 
 export const alertsFeature: Feature = {
     registerRoutes(router, context) {
-        const getUnreadCount = async (userId: string) => ({
-            unreadCount: await countUnreadAlerts(context, userId),
-        });
-
         router.addRoute(listAlertsEndpoint, async ({ userId }) => ({
             alerts: await listAlerts(context, userId),
         }));
-        router.addRoute(countUnreadAlertsEndpoint, ({ userId }) => getUnreadCount(userId));
+        router.addRoute(getAlertSummaryEndpoint, ({ userId }) => getAlertSummary(context, userId));
         router.addRoute(markAlertReadEndpoint, async ({ userId, params }) => {
             await markAlertRead(context, userId, params.id);
-            return getUnreadCount(userId);
+            return {};
         });
         router.addRoute(markAllAlertsReadEndpoint, async ({ userId }) => {
             await markAllAlertsRead(context, userId);
-            return getUnreadCount(userId);
+            return {};
         });
     },
     jobHandlers: [scheduleJob("alerts-cleanup", "20 3 * * *", deleteExpiredAlerts)],
+    eventHandlers: [
+        handleEvent(reportStored, createReportAlerts),
+        handleEvent(consentGranted, rescheduleConsentAlert),
+        handleEvent(consentRevoked, rescheduleConsentAlert),
+    ],
     userData: [
         defineUserData({
             table: alerts,

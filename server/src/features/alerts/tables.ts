@@ -15,11 +15,9 @@ export const alerts = pgTable(
         encryptedValues: bytesColumn().notNull(),
         subjectId: text(),
         dedupeKey: text().notNull(),
-        createdAt: instantColumn().notNull(),
+        /** The inbox shows the alert from this instant. */
+        dueAt: instantColumn().notNull(),
         readAt: instantColumn(),
     },
-    (table) => [
-        unique().on(table.userId, table.kind, table.dedupeKey),
-        index().on(table.createdAt),
-    ],
+    (table) => [unique().on(table.userId, table.kind, table.dedupeKey), index().on(table.dueAt)],
 );

@@ -1,6 +1,6 @@
 import type { Bureau } from "@seedhi/core/api/creditReport";
-import { date, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { isNull } from "drizzle-orm";
+import type { DisputeOutcome } from "@seedhi/core/api/disputes";
+import { date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { bytesColumn, instantColumn } from "../../platform/columns";
 import { userIdColumn } from "../profile/tables";
 
@@ -10,19 +10,12 @@ export const disputes = pgTable(
         id: uuid().primaryKey().defaultRandom(),
         userId: userIdColumn(),
         bureau: text().$type<Bureau>().notNull(),
-        reason: text().notNull(),
-        /** The key of the account or enquiry in the bureau's report. */
-        entryKey: text().notNull(),
-        /** A copy of the disputed entry, which a later report may no longer list. */
+        /** Refers to the bureau's latest report until the outcome is `corrected`. */
         encryptedClaim: bytesColumn().notNull(),
         filedOn: date(),
+        /** Null while the dispute is open. */
+        outcome: text().$type<DisputeOutcome>(),
         createdAt: instantColumn().notNull(),
-        resolvedAt: instantColumn(),
     },
-    (table) => [
-        uniqueIndex()
-            .on(table.userId, table.bureau, table.reason, table.entryKey)
-            .where(isNull(table.resolvedAt)),
-        index().on(table.userId),
-    ],
+    (table) => [index().on(table.userId)],
 );
