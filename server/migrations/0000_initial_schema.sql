@@ -57,6 +57,34 @@ CREATE TABLE "disputes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "insight_records" (
+	"snapshot_id" uuid NOT NULL,
+	"digest" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_insights" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "insight_records_snapshot_id_digest_pk" PRIMARY KEY("snapshot_id","digest")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_plans" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"initial_snapshot_id" uuid NOT NULL,
+	"monthly_budget" bigint NOT NULL,
+	"started_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "simulations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"snapshot_id" uuid NOT NULL,
+	"actions" jsonb NOT NULL,
+	"effects" jsonb NOT NULL,
+	"base_score" integer NOT NULL,
+	"projected_low" integer NOT NULL,
+	"projected_high" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lenders" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -214,6 +242,12 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insight_records" ADD CONSTRAINT "insight_records_snapshot_id_score_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."score_snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insight_records" ADD CONSTRAINT "insight_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_plans" ADD CONSTRAINT "payment_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_plans" ADD CONSTRAINT "payment_plans_initial_snapshot_id_score_snapshots_id_fk" FOREIGN KEY ("initial_snapshot_id") REFERENCES "public"."score_snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "simulations" ADD CONSTRAINT "simulations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "simulations" ADD CONSTRAINT "simulations_snapshot_id_score_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."score_snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_policies" ADD CONSTRAINT "product_policies_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_lender_id_lenders_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."lenders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +265,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "insight_records_user_id_index" ON "insight_records" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payment_plans_initial_snapshot_id_index" ON "payment_plans" USING btree ("initial_snapshot_id");--> statement-breakpoint
+CREATE INDEX "simulations_user_id_created_at_index" ON "simulations" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "simulations_snapshot_id_index" ON "simulations" USING btree ("snapshot_id");--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category");--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_next_poll_at_index" ON "charges" USING btree ("next_poll_at") WHERE "charges"."next_poll_at" is not null;--> statement-breakpoint

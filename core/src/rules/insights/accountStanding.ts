@@ -7,3 +7,8 @@ export function hasStatus(account: CreditAccount, ...statuses: AdverseStatus[]):
 export function isInGoodStanding({ overdueAmount, adverseStatuses }: CreditAccount): boolean {
     return overdueAmount === 0 && adverseStatuses.length === 0;
 }
+
+/** A guarantor or an add-on cardholder has the account on their report but is not its borrower. */
+export function isBorrower({ ownership }: CreditAccount): boolean {
+    return ownership !== "guarantor" && ownership !== "add_on";
+}

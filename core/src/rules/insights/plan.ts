@@ -1,0 +1,121 @@
+import type { CreditAccount } from "../../api/creditReport";
+import type { CreditPosition, PointRange, PositionCard } from "../../api/insights";
+import type { PlanSchedule, PlanStep } from "../../api/plan";
+import { sumAmounts, type Paise } from "../money";
+import { hasStatus } from "./accountStanding";
+import { buildCreditPosition } from "./creditPosition";
+import { matchAccounts } from "./matchAccounts";
+import {
+    applyPayments,
+    calculateAmountToThreshold,
+    calculateWholePct,
+    canLowerUtilisationBy,
+    listPayableCards,
+    splitPayment,
+    sumBalances,
+} from "./payDown";
+import type { ReportView } from "./reportView";
+import { getPointRange, projectScore } from "./scoreEffects";
+import { listEffectReasons } from "./simulate";
+
+export function sumSteps(steps: PlanStep[]): Paise {
+    return sumAmounts(steps.map(({ amount }) => amount));
+}
+
+function applySteps(cards: PositionCard[], steps: PlanStep[]): PositionCard[] {
+    const amountsByKey = new Map<string, Paise>();
+    for (const { account, amount } of steps) {
+        amountsByKey.set(account.key, (amountsByKey.get(account.key) ?? 0) + amount);
+    }
+    return applyPayments(cards, amountsByKey);
+}
+
+function listOverdueSteps({ overdueDebts }: CreditPosition): PlanStep[] {
+    return overdueDebts
+        .filter(({ exclusion }) => exclusion === null)
+        .map(({ account, overdueAmount, balance, needsConfirmation }) => ({
+            kind: "overdue",
+            account,
+            amount: Math.min(overdueAmount, balance),
+            needsConfirmation,
+        }));
+}
+
+/** When other people's cards keep the total over the threshold, the goal covers the user's own. */
+function listPayDownSteps(cards: PositionCard[]): PlanStep[] {
+    const overallAmount = calculateAmountToThreshold(cards);
+    const goalAmount = canLowerUtilisationBy(cards, overallAmount)
+        ? overallAmount
+        : calculateAmountToThreshold(listPayableCards(cards));
+    return splitPayment(cards, goalAmount).map(({ card, amount }) => ({
+        kind: "pay_down",
+        account: card,
+        amount,
+        needsConfirmation: false,
+    }));
+}
+
+/** Overdue amounts, then what still has to be paid for utilisation to fall under the threshold. */
+export function listPlanSteps(position: CreditPosition): PlanStep[] {
+    const overdueSteps = listOverdueSteps(position);
+    return [...overdueSteps, ...listPayDownSteps(applySteps(position.cards, overdueSteps))];
+}
+
+function estimateSteps({ score, cards }: CreditPosition, steps: PlanStep[]): PointRange | null {
+    const resultingCards = applySteps(cards, steps);
+    if (score === null || sumBalances(resultingCards) === sumBalances(cards)) return null;
+    return getPointRange(projectScore(score, listEffectReasons("pay_down", cards, resultingCards)));
+}
+
+/** Spends `monthlyBudget` on the steps in order. It assumes no new spending and no interest. */
+export function schedulePlan(position: CreditPosition, monthlyBudget: Paise): PlanSchedule {
+    const steps: PlanSchedule["steps"] = [];
+    let totalAmount = 0;
+    for (const step of listPlanSteps(position)) {
+        const amountThisMonth = Math.min(step.amount, Math.max(0, monthlyBudget - totalAmount));
+        totalAmount += step.amount;
+        steps.push({
+            amountThisMonth,
+            finalMonth: Math.ceil(totalAmount / monthlyBudget),
+            ...step,
+        });
+    }
+    return {
+        steps,
+        totalAmount,
+        amountThisMonth: Math.min(totalAmount, monthlyBudget),
+        monthCount: Math.ceil(totalAmount / monthlyBudget),
+        estimate: estimateSteps(position, steps),
+    };
+}
+
+/** Returns the steps of a plan made on `initial` that `latest` shows as done. */
+export function listCompletedSteps(initial: ReportView, latest: ReportView): PlanStep[] {
+    const initialPosition = buildCreditPosition(initial);
+    const steps = listPlanSteps(initialPosition);
+    const targetBalances = new Map(
+        applySteps(initialPosition.cards, steps).map(({ key, balance }) => [key, balance]),
+    );
+    const latestAccounts = new Map<string, CreditAccount>(
+        matchAccounts(initial.accounts, latest.accounts).pairs.map(([{ key }, account]) => [
+            key,
+            account,
+        ]),
+    );
+    const latestCards = buildCreditPosition(latest).cards;
+    const isUnderThreshold =
+        calculateWholePct(latestCards) !== null && calculateAmountToThreshold(latestCards) === 0;
+
+    return steps.filter(({ kind, account: { key } }) => {
+        const account = latestAccounts.get(key);
+        // A debt that was removed, settled or sold leaves the plan without having been paid.
+        if (!account || hasStatus(account, "settled", "sold")) return false;
+        if (kind === "overdue") {
+            return (
+                account.overdueAmount === 0 &&
+                !(hasStatus(account, "written_off") && account.balance > 0)
+            );
+        }
+        return isUnderThreshold || account.balance <= (targetBalances.get(key) ?? 0);
+    });
+}

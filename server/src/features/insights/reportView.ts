@@ -1,0 +1,20 @@
+import { matchAccounts } from "@seedhi/core/rules/insights/matchAccounts";
+import { createReportView, type ReportView } from "@seedhi/core/rules/insights/reportView";
+import type { Context } from "../../context";
+import { listDisownedAccountKeys } from "../disputes/disownedAccounts";
+import { listLatestSnapshots, type Snapshot } from "../score/snapshots";
+
+/** An account that the user disowned on one bureau's report is disowned on every report. */
+export async function loadReportView(
+    context: Context,
+    { userId, report }: Snapshot,
+): Promise<ReportView> {
+    const markedKeys = await listDisownedAccountKeys(context, userId);
+    if (markedKeys.length === 0) return createReportView(report);
+
+    const matchedKeys = (await listLatestSnapshots(context, userId))
+        .flatMap((latest) => matchAccounts(latest.report.accounts, report.accounts).pairs)
+        .filter(([latestAccount]) => markedKeys.includes(latestAccount.key))
+        .map(([, account]) => account.key);
+    return createReportView(report, [...markedKeys, ...matchedKeys]);
+}
