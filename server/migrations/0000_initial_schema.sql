@@ -129,6 +129,12 @@ CREATE TABLE "charges" (
 	CONSTRAINT "charges_reference_unique" UNIQUE("reference")
 );
 --> statement-breakpoint
+CREATE TABLE "account_deletions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"settled_on" date,
+	"next_purge_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
@@ -251,6 +257,7 @@ ALTER TABLE "simulations" ADD CONSTRAINT "simulations_snapshot_id_score_snapshot
 ALTER TABLE "product_policies" ADD CONSTRAINT "product_policies_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_lender_id_lenders_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."lenders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_deletions" ADD CONSTRAINT "account_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_pulls" ADD CONSTRAINT "bureau_pulls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_states" ADD CONSTRAINT "bureau_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -272,6 +279,7 @@ CREATE INDEX "simulations_snapshot_id_index" ON "simulations" USING btree ("snap
 CREATE INDEX "products_category_index" ON "products" USING btree ("category");--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_next_poll_at_index" ON "charges" USING btree ("next_poll_at") WHERE "charges"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "account_deletions_next_purge_at_index" ON "account_deletions" USING btree ("next_purge_at");--> statement-breakpoint
 CREATE INDEX "bureau_pulls_user_id_requested_at_index" ON "bureau_pulls" USING btree ("user_id","requested_at");--> statement-breakpoint
 CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING btree ("bureau","scheduled_at");--> statement-breakpoint
 CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint

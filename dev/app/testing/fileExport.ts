@@ -1,3 +1,5 @@
+import type { TextFile } from "@seedhi/app/src/services/device/fileExport";
+
 export function createFakeFileExport() {
-    return {};
+    return { saveFile: jest.fn((_file: TextFile) => Promise.resolve(true)) };
 }
