@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useUniwind } from "uniwind";
 import { useAppliedPreferences } from "../queries/preferences";
+import { useRuntime } from "../queries/runtime";
 import { useSessionState } from "../queries/session";
+import DeletionRequestedScreen from "../screens/profile/DeletionRequestedScreen";
 import { useThemeColor } from "../theme/colors";
 import AuthNavigator from "./AuthNavigator";
 import { navigationRef } from "./navigationRef";
@@ -30,7 +32,8 @@ function useNavigationTheme(): Theme {
 export default function RootNavigator() {
     useAppliedPreferences();
     const theme = useNavigationTheme();
-    const { session, endedSessionCount } = useSessionState();
+    const { session, endReason, endedSessionCount, deletionSummary } = useSessionState();
+    const { setDeletionSummary } = useRuntime().sessionStore;
 
     // A guest opens `Auth` above the tabs. Its removal then returns them to the same screen.
     return (
@@ -41,12 +44,19 @@ export default function RootNavigator() {
             documentTitle={{ enabled: false }}
         >
             <StatusBar style={theme.dark ? "light" : "dark"} />
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-                {session?.step !== "complete" && (
-                    <Stack.Screen name="Auth" component={AuthNavigator} />
-                )}
-                <Stack.Screen name="Tabs" component={TabNavigator} />
-            </Stack.Navigator>
+            {endReason === "locked" && deletionSummary ? (
+                <DeletionRequestedScreen
+                    summary={deletionSummary}
+                    onDone={() => setDeletionSummary(null)}
+                />
+            ) : (
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    {session?.step !== "complete" && (
+                        <Stack.Screen name="Auth" component={AuthNavigator} />
+                    )}
+                    <Stack.Screen name="Tabs" component={TabNavigator} />
+                </Stack.Navigator>
+            )}
         </NavigationContainer>
     );
 }

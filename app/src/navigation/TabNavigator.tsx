@@ -7,6 +7,7 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/Icon";
+import { useLanguageSync } from "../queries/profile";
 import { useRefetchOnNewReport } from "../queries/score";
 import { useThemeColor } from "../theme/colors";
 import { useFontFamily } from "../theme/fonts";
@@ -29,6 +30,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export default function TabNavigator() {
     useRefetchOnNewReport();
     useNotifications();
+    useLanguageSync();
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
 

@@ -1,4 +1,5 @@
 import type { SignIn } from "@seedhi/core/api/auth";
+import type { DeletionSummary } from "@seedhi/core/api/privacy";
 import type { DeviceServices } from "./device";
 import type { KeyValueStore } from "./device/secureStore";
 import { createObservableValue } from "./observableValue";
@@ -19,6 +20,8 @@ interface SessionState {
     endReason: EndReason | null;
     /** The navigator's key, so that no screen state outlives a session. */
     endedSessionCount: number;
+    /** Set when this device requests deletion. It outlives the wipe, in memory only. */
+    deletionSummary: DeletionSummary | null;
 }
 
 export async function loadSessionStore(services: DeviceServices) {
@@ -29,6 +32,7 @@ export async function loadSessionStore(services: DeviceServices) {
         session: storedSession === null ? null : (JSON.parse(storedSession) as Session),
         endReason: null,
         endedSessionCount: 0,
+        deletionSummary: null,
     });
     const getSession = () => getValue().session;
 
@@ -63,9 +67,12 @@ export async function loadSessionStore(services: DeviceServices) {
                 session: null,
                 endReason,
                 endedSessionCount: getValue().endedSessionCount + 1,
+                deletionSummary: endReason === "locked" ? getValue().deletionSummary : null,
             });
             await wipeUserData();
         },
+        setDeletionSummary: (deletionSummary: DeletionSummary | null): void =>
+            setValue({ ...getValue(), deletionSummary }),
         openUserStorage: (): KeyValueStore => {
             const cacheKey = getSession()?.cacheKey;
             if (cacheKey === undefined) throw new Error("openUserStorage requires a session");
