@@ -3,10 +3,9 @@ import { spendProfileSchema } from "./cardSpend";
 import { cardTermsSchema, merchantSchema } from "./cardTerms";
 import { defineEndpoint } from "./endpoint";
 import { calendarDateSchema, moneySchema } from "./fields";
+import { catalogueIdSchema } from "./lenders";
 
 export const cardsErrorStatuses = {} as const;
-
-export const cardIdSchema = z.string().regex(/^[a-z][a-z0-9-]{0,79}$/);
 
 const cardTypeSchema = z.enum(["cashback", "upi", "travel", "secured"]);
 export type CardType = z.output<typeof cardTypeSchema>;
@@ -100,6 +99,6 @@ export const getCardEndpoint = defineEndpoint({
     path: "/cards/:id",
     summary: "Get a card and the terms in force today, whether or not it is on offer",
     access: "public",
-    params: z.object({ id: cardIdSchema }),
+    params: z.object({ id: catalogueIdSchema }),
     response: cardDetailSchema,
 });

@@ -1,3 +1,4 @@
 import type { Feature } from "../../feature";
+import { registerCardRoutes } from "./routes";
 
-export const cardsFeature: Feature = {};
+export const cardsFeature: Feature = { registerRoutes: registerCardRoutes };
