@@ -30,3 +30,5 @@ export const documentTypeSchema = z.enum([
     "loan_statement",
 ]);
 export type DocumentType = z.output<typeof documentTypeSchema>;
+
+export const productParamsSchema = z.object({ productId: catalogueIdSchema });

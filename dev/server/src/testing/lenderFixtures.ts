@@ -1,9 +1,12 @@
-import type { DocumentType, ProductCategory } from "@seedhi/core/api/lenders";
+import type { DocumentType, LoanCategory, ProductCategory } from "@seedhi/core/api/lenders";
+import type { LoanTerms } from "@seedhi/core/api/loans";
 import { EMPTY_CRITERIA, type Criteria } from "@seedhi/core/rules/eligibility/criteria";
 import { findPartnerConnection } from "@seedhi/server/features/lenders/partners";
 import { saveLenderPolicies } from "@seedhi/server/features/lenders/policies";
 import { getProduct, upsertProducts } from "@seedhi/server/features/lenders/products";
+import { saveRateCards } from "@seedhi/server/features/loans/rateCards";
 import { addDevPartner, buildDevLender, devLenders } from "../seed/lenders";
+import { buildLoanTerms } from "./loanFixtures";
 import type { TestServer } from "./testServer";
 
 interface ProductFixture {
@@ -37,4 +40,18 @@ export async function createPartnerProduct(
         },
     ]);
     return getProduct(context, id);
+}
+
+/** Like `createPartnerProduct`, with a rate card. By default it is a personal loan at 12%. */
+export async function createLoanProduct(
+    server: TestServer,
+    {
+        category = "personal",
+        terms,
+        ...fixture
+    }: ProductFixture & { category?: LoanCategory; terms?: Partial<LoanTerms> },
+) {
+    const product = await createPartnerProduct(server, { ...fixture, category });
+    await saveRateCards(server.context, [{ ...product, category, terms: buildLoanTerms(terms) }]);
+    return product;
 }

@@ -1,3 +1,49 @@
+import { checkEligibilityEndpoint, getCriteriaEndpoint } from "@seedhi/core/api/eligibility";
+import {
+    getCardStandingsEndpoint,
+    getIncomeEndpoint,
+    getOffersEndpoint,
+    saveIncomeEndpoint,
+} from "@seedhi/core/api/offers";
+import { eq } from "drizzle-orm";
 import type { Feature } from "../../feature";
+import { defineUserData } from "../../platform/userData";
+import { checkEligibility, checkGuestEligibility } from "./eligibility";
+import { decryptDeclaration, getIncomeOverview, saveIncome } from "./incomeProfile";
+import { getOffersOverview, groupCardsByStanding } from "./overview";
+import { firmOffers, incomeDeclarations } from "./tables";
 
-export const offersFeature: Feature = {};
+export const offersFeature: Feature = {
+    registerRoutes(router, context) {
+        router.addRoute(getIncomeEndpoint, ({ userId }) => getIncomeOverview(context, userId));
+        router.addRoute(saveIncomeEndpoint, ({ userId, body }) =>
+            saveIncome(context, userId, body),
+        );
+        router.addRoute(getCriteriaEndpoint, ({ params }) =>
+            checkGuestEligibility(context, params.productId),
+        );
+        router.addRoute(checkEligibilityEndpoint, ({ userId, params }) =>
+            checkEligibility(context, userId, params.productId),
+        );
+        router.addRoute(getOffersEndpoint, ({ userId }) => getOffersOverview(context, userId));
+        router.addRoute(getCardStandingsEndpoint, ({ userId }) =>
+            groupCardsByStanding(context, userId),
+        );
+    },
+    userData: [
+        defineUserData({
+            table: incomeDeclarations,
+            matchUser: (userId) => eq(incomeDeclarations.userId, userId),
+            retention: null,
+            exportRow: (context, row) => ({
+                ...decryptDeclaration(context, row),
+                declaredAt: row.declaredAt,
+            }),
+        }),
+        defineUserData({
+            table: firmOffers,
+            matchUser: (userId) => eq(firmOffers.userId, userId),
+            retention: null,
+        }),
+    ],
+};
