@@ -1,4 +1,8 @@
 import type { Feature } from "../../feature";
+import { registerImportCardsCommand } from "./importer/importCards";
 import { registerCardRoutes } from "./routes";
 
-export const cardsFeature: Feature = { registerRoutes: registerCardRoutes };
+export const cardsFeature: Feature = {
+    registerRoutes: registerCardRoutes,
+    registerCommands: registerImportCardsCommand,
+};
