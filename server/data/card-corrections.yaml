@@ -616,6 +616,8 @@ cards:
         cap_per_cycle: 35000
         cap_unit: spend-inr
         cycle: statement
+  kotak-pvr-inox:
+    redemption_brand: PVR INOX
   kotak-upi-rupay:
     added_rules:
       - category: utilities
@@ -840,6 +842,9 @@ cards:
     welcome: { value_inr: 6000 }
   union-rupay-select:
     note: The fees are estimates. The bank does not state them on its card page.
+  yes-anq-phi:
+    base: { effective_rate: 2 }
+    note: The advertised 24 points for ₹200 is an unconfirmed headline rate. We count this bank’s usual 2 points.
   yes-essence:
     rules:
       online-lifestyle: { counted: false }

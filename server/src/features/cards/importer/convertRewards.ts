@@ -195,12 +195,11 @@ export function convertRewards(
         name: record.currency_name ?? formatSlug(currency),
         value: convertRupeesToPaise(unitValue),
     };
+    const closedLoopBrand =
+        record.redemption_scope === "closed-loop" ? (record.ecosystem_label ?? partnerName) : null;
     return {
         unit: currency === "cashback" && unitValue === 1 ? null : unit,
-        redemptionBrand:
-            record.redemption_scope === "closed-loop"
-                ? (record.ecosystem_label ?? partnerName)
-                : null,
+        redemptionBrand: conversion.correction.redemption_brand ?? closedLoopBrand,
         baseRule: convertRule(describeBaseAsRule(record, conversion)),
         rules: listCorrectedRules(record, conversion).map(convertRule),
         excludedCategories,

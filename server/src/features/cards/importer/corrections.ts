@@ -25,7 +25,7 @@ function defineMapField<Value extends z.ZodType>(value: Value) {
         .transform((record) => new Map(Object.entries<z.output<Value>>(record ?? {})));
 }
 
-/** The data set's own rule fields, plus what they cannot express. See docs/cards.md. */
+/** The data set's own rule fields, plus what they cannot express. See docs/card-import.md. */
 const correctedRuleSchema = sourceRuleSchema.extend({
     covers: z
         .union([categoriesField, z.literal("all").transform(() => SPEND_CATEGORIES)])
@@ -58,6 +58,7 @@ const cardCorrectionSchema = z.strictObject({
     joining_fee_inr: rupeesField.optional(),
     annual_fee_inr: rupeesField.optional(),
     waiver_spend_inr: rupeesField.optional(),
+    redemption_brand: nameField.optional(),
     excludes: defineOptionalListField(spendCategorySchema),
     base: correctedRuleSchema.partial().optional(),
     rules: defineMapField(correctedRuleSchema.partial()),
