@@ -1,6 +1,6 @@
 import type { Access, Endpoint, RequestOf, ResponseOf } from "@seedhi/core/api/endpoint";
 import { problemSchema } from "@seedhi/core/api/errors";
-import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from "fastify";
 import * as z from "zod";
 
 export interface UserPrincipal {
@@ -28,8 +28,14 @@ type RouteHandler<E extends Endpoint> = (
     input: RouteInput<E>,
 ) => Promise<ResponseOf<E> | Buffer> | ResponseOf<E>;
 
+type RouteLimits = Pick<RouteOptions, "bodyLimit">;
+
 export interface Router {
-    addRoute<E extends Endpoint>(endpoint: E, handler: RouteHandler<NoInfer<E>>): void;
+    addRoute<E extends Endpoint>(
+        endpoint: E,
+        handler: RouteHandler<NoInfer<E>>,
+        options?: RouteLimits,
+    ): void;
     /** For routes that are not JSON endpoints: webhooks, downloads and static files. */
     server: FastifyInstance;
 }
@@ -54,9 +60,14 @@ const SECURITY_SCHEMES: Record<Access, Record<string, string[]>[]> = {
 export function createRouter(server: FastifyInstance, authenticators: Authenticators): Router {
     server.decorateRequest("principal", null);
 
-    function addRoute<E extends Endpoint>(endpoint: E, handler: RouteHandler<E>): void {
+    function addRoute<E extends Endpoint>(
+        endpoint: E,
+        handler: RouteHandler<E>,
+        options?: RouteLimits,
+    ): void {
         const { method, path, summary, access, params, query, body, response } = endpoint;
         server.route({
+            ...options,
             method,
             url: path,
             schema: {
