@@ -11,6 +11,60 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_userId_kind_dedupeKey_unique" UNIQUE("user_id","kind","dedupe_key")
 );
 --> statement-breakpoint
+CREATE TABLE "application_documents" (
+	"application_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"media_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"encrypted_file_name" "bytea" NOT NULL,
+	"encrypted_content" "bytea" NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "application_documents_application_id_type_pk" PRIMARY KEY("application_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"status" text NOT NULL,
+	"is_open" boolean NOT NULL,
+	"amount" bigint,
+	"tenure_months" integer,
+	"offer_id" uuid,
+	"terms" jsonb,
+	"consent_id" uuid,
+	"encrypted_applicant" "bytea",
+	"timeline" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"pending_message" text,
+	"dispatched_at" timestamp with time zone,
+	"lender_ref" text,
+	"granted_amount" bigint,
+	"rejection" jsonb,
+	"raised_flags" text[] DEFAULT '{}' NOT NULL,
+	"flag" text,
+	"flagged_at" timestamp with time zone,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lender_webhooks" (
+	"lender_id" text NOT NULL,
+	"webhook_id" text NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "lender_webhooks_lender_id_webhook_id_pk" PRIMARY KEY("lender_id","webhook_id")
+);
+--> statement-breakpoint
+CREATE TABLE "assistance_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"application_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"encrypted_body" "bytea" NOT NULL,
+	"is_awaiting_reply" boolean NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "otp_challenges" (
 	"phone_digest" text PRIMARY KEY NOT NULL,
 	"otp_digest" text NOT NULL,
@@ -276,6 +330,15 @@ CREATE TABLE "quota_uses" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_documents" ADD CONSTRAINT "application_documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_documents" ADD CONSTRAINT "application_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_consent_id_consents_id_fk" FOREIGN KEY ("consent_id") REFERENCES "public"."consents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lender_webhooks" ADD CONSTRAINT "lender_webhooks_lender_id_lenders_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."lenders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistance_messages" ADD CONSTRAINT "assistance_messages_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistance_messages" ADD CONSTRAINT "assistance_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistance_messages" ADD CONSTRAINT "assistance_messages_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -304,6 +367,14 @@ ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_membe
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_due_at_index" ON "alerts" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "application_documents_user_id_index" ON "application_documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "applications_one_open_per_product" ON "applications" USING btree ("user_id","product_id") WHERE "applications"."is_open";--> statement-breakpoint
+CREATE INDEX "applications_pending_index" ON "applications" USING btree ("updated_at") WHERE "applications"."pending_message" is not null;--> statement-breakpoint
+CREATE INDEX "applications_flagged_index" ON "applications" USING btree ("flagged_at") WHERE "applications"."flag" is not null;--> statement-breakpoint
+CREATE INDEX "assistance_messages_application_id_sequence_index" ON "assistance_messages" USING btree ("application_id","sequence");--> statement-breakpoint
+CREATE INDEX "assistance_messages_user_id_index" ON "assistance_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assistance_messages_waiting_index" ON "assistance_messages" USING btree ("sent_at") WHERE "assistance_messages"."is_awaiting_reply";--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint

@@ -1,0 +1,52 @@
+import type { Application } from "@seedhi/core/api/applications";
+import { desc, eq } from "drizzle-orm";
+import type { Context } from "../../context";
+import { listDocuments } from "./documents";
+import { getOwnApplication, selectApplications, type StoredApplication } from "./store";
+import { applications } from "./tables";
+
+export function describeApplication(row: StoredApplication): Omit<Application, "documents"> {
+    return {
+        id: row.id,
+        productId: row.productId,
+        productName: row.productName,
+        category: row.category,
+        lenderName: row.lenderName,
+        grievanceContact: row.grievanceContact,
+        status: row.status,
+        amount: row.amount,
+        tenureMonths: row.tenureMonths,
+        terms: row.terms,
+        lenderRef: row.lenderRef,
+        grantedAmount: row.grantedAmount,
+        rejection: row.rejection,
+        timeline: row.timeline,
+        updatedAt: row.updatedAt.toISOString(),
+    };
+}
+
+export async function getApplication(
+    context: Context,
+    userId: string,
+    applicationId: string,
+): Promise<Application> {
+    const row = await getOwnApplication(context, userId, applicationId);
+    return {
+        ...describeApplication(row),
+        documents: await listDocuments(context, userId, applicationId),
+    };
+}
+
+export async function listApplications(context: Context, userId: string): Promise<Application[]> {
+    const rows = await selectApplications(context, eq(applications.userId, userId)).orderBy(
+        desc(applications.updatedAt),
+        applications.id,
+    );
+    if (rows.length === 0) return [];
+
+    const documents = await listDocuments(context, userId);
+    return rows.map((row) => ({
+        ...describeApplication(row),
+        documents: documents.filter(({ applicationId }) => applicationId === row.id),
+    }));
+}
