@@ -73,7 +73,7 @@ export const loanQuoteSchema = z.object({
 });
 export type LoanQuote = z.output<typeof loanQuoteSchema>;
 
-const loanRequestSchema = z.object({
+export const loanRequestSchema = z.object({
     category: loanCategorySchema,
     amount: positiveAmountField,
     tenureMonths: z.int("whole_number"),

@@ -1,3 +1,50 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { useTranslation } from "react-i18next";
+import ListRow from "../../components/ListRow";
+import Section from "../../components/Section";
+import { useRankedCards } from "../../queries/cards";
+import { useOffers } from "../../queries/offers";
+import { useAppNavigation } from "../../utils/useAppNavigation";
+import MissingInputRow from "./MissingInputRow";
+import OfferRow from "./OfferRow";
+import { rankOffers } from "./rankOffers";
+
+const MAX_OFFER_COUNT = 2;
+
 export default function HomeOffersSection() {
-    return null;
+    const { t } = useTranslation("offers");
+    const navigation = useAppNavigation();
+    const overview = useOffers().data;
+    const rankedCards = useRankedCards().data;
+    if (!overview || !rankedCards) return null;
+
+    // While an input is missing only secured cards can pre-qualify, and they are rarely the best.
+    const { missingInput } = overview;
+    const offers = rankOffers(overview.offers, rankedCards)
+        .filter(({ firmOffer, card }) => firmOffer !== null || (!missingInput && !card?.audience))
+        .slice(0, MAX_OFFER_COUNT);
+    const openOffers = () => navigation.navigate("Offers");
+
+    return (
+        <Section
+            title={t("title")}
+            link={
+                offers.length > 0 ? { label: t("home.allOffers"), onPress: openOffers } : undefined
+            }
+        >
+            {offers.map((offer) => (
+                <OfferRow key={offer.productId} offer={offer} />
+            ))}
+            {missingInput && <MissingInputRow missingInput={missingInput} />}
+            {!missingInput && offers.length === 0 && (
+                <ListRow
+                    icon={Hourglass}
+                    iconTone="warning"
+                    title={t("home.emptyTitle")}
+                    subtitle={t("home.emptySubtitle")}
+                    onPress={openOffers}
+                />
+            )}
+        </Section>
+    );
 }

@@ -4,6 +4,7 @@ import {
     matchLoansEndpoint,
 } from "@seedhi/core/api/loans";
 import type { Feature } from "../../feature";
+import { sendCompressedJson } from "../../platform/compression";
 import { registerImportCommand } from "../../platform/csv/importCommand";
 import { getEligibilityInputs } from "../offers/eligibility";
 import { productImport } from "./importProducts";
@@ -11,12 +12,16 @@ import { listLoanProducts, matchLoans } from "./matching";
 
 export const loansFeature: Feature = {
     registerRoutes(router, context) {
-        router.addRoute(listLoanProductsEndpoint, async () => ({
-            products: await listLoanProducts(context),
-        }));
-        router.addRoute(matchLoansEndpoint, ({ userId, body }) =>
-            matchLoans(context, userId, body),
-        );
+        router.addRoute(listLoanProductsEndpoint, async ({ request, reply }) => {
+            const products = await listLoanProducts(context);
+            const json = JSON.stringify(listLoanProductsEndpoint.response.encode({ products }));
+            return sendCompressedJson(request, reply, json);
+        });
+        router.addRoute(matchLoansEndpoint, async ({ userId, body, request, reply }) => {
+            const result = await matchLoans(context, userId, body);
+            const json = JSON.stringify(matchLoansEndpoint.response.encode(result));
+            return sendCompressedJson(request, reply, json);
+        });
         router.addRoute(getLoanOfferInputsEndpoint, ({ userId, params }) =>
             getEligibilityInputs(context, userId, params.productId),
         );

@@ -7,6 +7,7 @@ import {
 } from "@seedhi/core/api/offers";
 import { eq } from "drizzle-orm";
 import type { Feature } from "../../feature";
+import { sendCompressedJson } from "../../platform/compression";
 import { defineUserData } from "../../platform/userData";
 import { checkEligibility, checkGuestEligibility } from "./eligibility";
 import { decryptDeclaration, getIncomeOverview, saveIncome } from "./incomeProfile";
@@ -25,10 +26,16 @@ export const offersFeature: Feature = {
         router.addRoute(checkEligibilityEndpoint, ({ userId, params }) =>
             checkEligibility(context, userId, params.productId),
         );
-        router.addRoute(getOffersEndpoint, ({ userId }) => getOffersOverview(context, userId));
-        router.addRoute(getCardStandingsEndpoint, ({ userId }) =>
-            groupCardsByStanding(context, userId),
-        );
+        router.addRoute(getOffersEndpoint, async ({ userId, request, reply }) => {
+            const overview = getOffersEndpoint.response.encode(
+                await getOffersOverview(context, userId),
+            );
+            return sendCompressedJson(request, reply, JSON.stringify(overview));
+        });
+        router.addRoute(getCardStandingsEndpoint, async ({ userId, request, reply }) => {
+            const standings = await groupCardsByStanding(context, userId);
+            return sendCompressedJson(request, reply, JSON.stringify(standings));
+        });
     },
     userData: [
         defineUserData({

@@ -86,13 +86,14 @@ export async function getOffersOverview(context: Context, userId: string): Promi
     };
 }
 
-/** Omits cards with only indicative criteria, which earn no badge. */
+/** Omits the cards that earn no badge, which keeps the catalogue's first load small. */
 export async function groupCardsByStanding(context: Context, userId: string) {
     const { evaluations } = await evaluateProducts(context, userId);
     const groups = new Map<string, Standing & { productIds: string[] }>();
     for (const { product, eligibility } of evaluations) {
         const { status, chance } = eligibility;
-        if (product.category !== "card" || status === "indicative") continue;
+        const hasBadge = status !== "indicative" && status !== "incomplete";
+        if (product.category !== "card" || !hasBadge) continue;
 
         const key = `${status}:${chance}`;
         const group = groups.get(key) ?? { status, chance, productIds: [] };

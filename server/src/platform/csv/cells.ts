@@ -1,6 +1,7 @@
 import { catalogueIdSchema } from "@seedhi/core/api/lenders";
 import { parseAmount } from "@seedhi/core/rules/input/amount";
 import { parseDate } from "@seedhi/core/rules/input/date";
+import { parsePercent, parseWholeNumber } from "@seedhi/core/rules/input/number";
 import { acceptInput, rejectInput, type ParseResult } from "@seedhi/core/rules/input/parseResult";
 import { collapseWhitespace, isStorableText, normalizeInput } from "@seedhi/core/rules/input/text";
 import * as z from "zod";
@@ -64,32 +65,29 @@ export const amountCell = defineCell((text) => {
  */
 export function definePercentCell(maxAmbiguousValue: number) {
     return defineCell((text) => {
-        const [, digits, percentSign] =
-            /^(\d*[.,]?\d+) ?(%)?(?: ?p\.?a\.?)?$/i.exec(normalizeInput(text)) ?? [];
-        const percent = Number(digits?.replace(",", "."));
-        if (Number.isNaN(percent) || percent > 100) {
-            return rejectInput("must be a percentage from 0 to 100, such as 10.5%");
-        }
-        if (!percentSign && percent > 0 && percent <= maxAmbiguousValue) {
+        const result = parsePercent(text);
+        if (!result.ok)
             return rejectInput(
-                `could mean ${percent}% or ${Number((percent * 100).toFixed(4))}%; write it with a % sign`,
+                "must be a percentage up to 100 with at most two decimals, such as 10.5%",
             );
-        }
-        return Number(percent.toFixed(2)) === percent
-            ? acceptInput(percent)
-            : rejectInput("has more than two decimals");
+
+        const { value } = result;
+        const isAmbiguous = !text.includes("%") && value > 0 && value <= maxAmbiguousValue;
+        return isAmbiguous
+            ? rejectInput(
+                  `could mean ${value}% or ${Math.round(value * 100)}%; write it with a % sign`,
+              )
+            : result;
     });
 }
 
 export const percentCell = definePercentCell(1);
 
 export function defineIntegerCell(min: number, max: number) {
-    return defineCell((rawText) => {
-        const text = normalizeInput(rawText);
-        const value = Number(text);
-        return /^\d+(\.00?)?$/.test(text) && value >= min && value <= max
-            ? acceptInput(value)
-            : rejectInput(`must be a whole number from ${min} to ${max}`);
+    return defineCell((text) => {
+        const result = parseWholeNumber(text);
+        const isInRange = result.ok && result.value >= min && result.value <= max;
+        return isInRange ? result : rejectInput(`must be a whole number from ${min} to ${max}`);
     });
 }
 

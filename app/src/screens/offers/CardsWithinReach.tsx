@@ -1,0 +1,77 @@
+import { listCardsWithinReach, listOffersAtRisk } from "@seedhi/core/rules/eligibility/nearMisses";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CreditCard from "lucide-react-native/icons/credit-card";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import AppText from "../../components/AppText";
+import Icon from "../../components/Icon";
+import ListRow from "../../components/ListRow";
+import Notice from "../../components/Notice";
+import { useRankedCards } from "../../queries/cards";
+import { useOffers } from "../../queries/offers";
+import { useAppNavigation } from "../../utils/useAppNavigation";
+import CardArt from "../cards/CardArt";
+import { formatWorth } from "../cards/formatWorth";
+import { joinRankedCards } from "./rankOffers";
+
+const MAX_CARD_COUNT = 2;
+
+interface CardsWithinReachProps {
+    projectedLow: number;
+    projectedHigh: number;
+}
+
+/** What a projected score range does to the user's offers. A new range makes no request. */
+export default function CardsWithinReach({ projectedLow, projectedHigh }: CardsWithinReachProps) {
+    const { t } = useTranslation("offers");
+    const navigation = useAppNavigation();
+    const overview = useOffers({ staleTime: Infinity }).data;
+    const rankedCards = useRankedCards().data;
+    if (!overview || !rankedCards) return null;
+
+    if (overview.missingInput === "income") {
+        return (
+            <ListRow
+                isBare
+                icon={CreditCard}
+                title={t("reach.promptTitle")}
+                subtitle={t("reach.promptSubtitle")}
+                onPress={() => navigation.navigate("Eligibility")}
+            />
+        );
+    }
+
+    const atRiskCount = listOffersAtRisk(overview, projectedLow).length;
+    if (atRiskCount > 0)
+        return <Notice tone="warning" message={t("reach.atRisk", { count: atRiskCount })} />;
+
+    const reachableCards = joinRankedCards(
+        listCardsWithinReach(overview, projectedHigh),
+        rankedCards,
+    );
+    if (reachableCards.length === 0) return null;
+    return (
+        <View className="rounded-2xl bg-positive-tint px-4 pb-2 pt-3">
+            <AppText variant="label" tone="positive">
+                {t("reach.title", { count: reachableCards.length })}
+            </AppText>
+            {reachableCards.slice(0, MAX_CARD_COUNT).map(({ card, minScore }) => (
+                <Pressable
+                    key={card.id}
+                    role="button"
+                    onPress={() => navigation.navigate("CardDetail", { cardId: card.id })}
+                    className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+                >
+                    <CardArt card={card} width={44} />
+                    <View className="flex-1">
+                        <AppText weight="semibold">{card.name}</AppText>
+                        <AppText variant="meta" tone="muted">
+                            {t("reach.card", { minScore, worth: formatWorth(card.netYearly) })}
+                        </AppText>
+                    </View>
+                    <Icon icon={ChevronRight} tone="muted" />
+                </Pressable>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,48 @@
+import type { IncomeOverview } from "@seedhi/core/api/offers";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button";
+import DetailPage from "../../components/DetailPage";
+import ErrorNotice from "../../components/ErrorNotice";
+import Notice from "../../components/Notice";
+import { useSaveIncome } from "../../queries/offers";
+import { useSchemaForm } from "../../utils/useSchemaForm";
+import IncomeFields from "./IncomeFields";
+import { getIncomeDefaults, incomeFormSchema } from "./incomeFormSchema";
+
+interface IncomeFormProps {
+    overview: IncomeOverview;
+    onSaved: () => void;
+}
+
+export default function IncomeForm({ overview, onSaved }: IncomeFormProps) {
+    const { t } = useTranslation("offers");
+    const incomeSave = useSaveIncome();
+    const { submitForm, ...form } = useSchemaForm(
+        incomeFormSchema,
+        { income: getIncomeDefaults(overview) },
+        ({ income }) => incomeSave.mutate({ body: income }, { onSuccess: onSaved }),
+    );
+
+    const dock = (
+        <>
+            <ErrorNotice error={incomeSave.error} />
+            <Button
+                label={t("form.submit")}
+                requiresNetwork
+                isLoading={incomeSave.isPending}
+                onPress={submitForm}
+            />
+        </>
+    );
+
+    return (
+        <DetailPage title={t("form.title")} dock={dock}>
+            <Notice tone="positive" icon={ShieldCheck} message={t("form.assurance")} />
+            <FormProvider {...form}>
+                <IncomeFields overview={overview} />
+            </FormProvider>
+        </DetailPage>
+    );
+}
