@@ -19,7 +19,15 @@ export function listOpenCardsWithLimit(accounts: readonly CreditAccount[]): Card
 
 /** Rounded half up to two decimals and not capped at 100. Null when there is no limit. */
 export function calculateUtilisationPct(balance: Paise, creditLimit: Paise | null): number | null {
-    return creditLimit ? divideHalfUp(balance * 10_000, creditLimit) / 100 : null;
+    if (!creditLimit) return null;
+    const basisPoints = divideHalfUp(balance * 10_000, creditLimit);
+    // A balance one rupee under the threshold must not round up to it.
+    const isUnderThreshold = balance * 100 < creditLimit * UTILISATION_THRESHOLD_PCT;
+    return (
+        (isUnderThreshold
+            ? Math.min(basisPoints, UTILISATION_THRESHOLD_PCT * 100 - 1)
+            : basisPoints) / 100
+    );
 }
 
 /** Totals over the open cards that report a limit. Other accounts are ignored. */
