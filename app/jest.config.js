@@ -10,7 +10,7 @@ function createProject(platform) {
         moduleNameMapper: { "\\.css$": "<rootDir>/test/styles.generated.js" },
         transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
         transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-            pattern.replace("(.pnpm|", "(.pnpm|uniwind|lucide-react-native|"),
+            pattern.replace("(.pnpm|", "(.pnpm|uniwind|lucide-react-native|@gorhom|"),
         ),
     };
 }

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import type * as z from "zod";
 import { ONBOARDING_DRAFT_KEY } from "../services/sessionStore";
 import { useApiMutation, useApiQuery } from "./api";
+import { ELIGIBILITY_ENDPOINTS } from "./offers";
 import { useRuntime } from "./runtime";
 
 export type ProfileFormValues = z.input<typeof saveProfileEndpoint.body>;
@@ -15,7 +16,7 @@ export function useAccount() {
 export function useSaveProfile() {
     const { services, sessionStore } = useRuntime();
     return useApiMutation(saveProfileEndpoint, {
-        invalidates: [getAccountEndpoint, getScoreEndpoint],
+        invalidates: [getAccountEndpoint, getScoreEndpoint, ...ELIGIBILITY_ENDPOINTS],
         async onSuccess() {
             await services.secureStore.removeItem(ONBOARDING_DRAFT_KEY);
             await sessionStore.updateSession({ step: "complete" });
