@@ -1,3 +1,4 @@
 import type { Feature } from "../../feature";
+import { registerReportRoutes } from "./routes";
 
-export const reportFeature: Feature = {};
+export const reportFeature: Feature = { registerRoutes: registerReportRoutes };
