@@ -1,3 +1,7 @@
+import { useScore } from "../../queries/score";
+import TopInsightSection from "./TopInsightSection";
+
 export default function HomeInsightSection() {
-    return null;
+    const snapshotId = useScore().data?.snapshotId;
+    return snapshotId ? <TopInsightSection snapshotId={snapshotId} /> : null;
 }

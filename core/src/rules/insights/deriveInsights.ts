@@ -29,6 +29,15 @@ export function deriveInsights(view: ReportView): Insight[] {
         .map(({ insight }) => insight);
 }
 
+/** The most important step. A scored file with only minor notes leads with a strength instead. */
+export function findTopInsight(insights: Insight[]): Insight | undefined {
+    return (
+        insights.find(({ severity, code }) => severity !== "low" || code === "awaiting_score") ??
+        insights.find(({ isStrength }) => isStrength) ??
+        insights[0]
+    );
+}
+
 export function buildSnapshotInsights(view: ReportView): SnapshotInsights {
     const { bureau, reportDate } = view;
     return {

@@ -1,7 +1,7 @@
 import type { CreditAccount } from "../../api/creditReport";
 import type { CreditPosition, PointRange, PositionCard } from "../../api/insights";
 import type { PlanSchedule, PlanStep } from "../../api/plan";
-import { sumAmounts, type Paise } from "../money";
+import { PAISE_PER_RUPEE, sumAmounts, type Paise } from "../money";
 import { hasStatus } from "./accountStanding";
 import { buildCreditPosition } from "./creditPosition";
 import { matchAccounts } from "./matchAccounts";
@@ -65,6 +65,11 @@ function estimateSteps({ score, cards }: CreditPosition, steps: PlanStep[]): Poi
     const resultingCards = applySteps(cards, steps);
     if (score === null || sumBalances(resultingCards) === sumBalances(cards)) return null;
     return getPointRange(projectScore(score, listEffectReasons("pay_down", cards, resultingCards)));
+}
+
+/** The smallest whole-rupee budget that pays `totalAmount` within `monthCount` months. */
+export function calculateMonthlyBudget(totalAmount: Paise, monthCount: number): Paise {
+    return Math.ceil(totalAmount / (monthCount * PAISE_PER_RUPEE)) * PAISE_PER_RUPEE;
 }
 
 /** Spends `monthlyBudget` on the steps in order. It assumes no new spending and no interest. */

@@ -3,21 +3,45 @@ import { addCalendarMonths, type CalendarDate } from "../calendar";
 /** Bureaus score a file once it has about this many months of payments. */
 export const MONTHS_TO_FIRST_SCORE = 6;
 
-const MILESTONES = [
-    { name: "first_account", monthOffset: 0 },
-    { name: "first_bill", monthOffset: 1 },
-    { name: "on_report", monthOffset: 2 },
-    { name: "first_score", monthOffset: MONTHS_TO_FIRST_SCORE },
-    { name: "regular_card", monthOffset: 12 },
-] as const;
+const MONTHS_TO_FIRST_BILL = 1;
+const MONTHS_TO_FIRST_REPORT = 2;
+const MONTHS_TO_REGULAR_CARD = 12;
 
-/** The path of a user with no score. It starts today unless they already have an account. */
-export function buildStarterPath(firstOpenedOn: CalendarDate | undefined, today: CalendarDate) {
-    return MILESTONES.map(({ name, monthOffset }) => {
-        const date = addCalendarMonths(firstOpenedOn ?? today, monthOffset);
-        // The user has no score yet, so that milestone and later ones are unreached on any date.
-        const isReached =
-            firstOpenedOn !== undefined && date <= today && monthOffset < MONTHS_TO_FIRST_SCORE;
-        return { name, date, isReached };
+interface Milestone {
+    name:
+        | "secured_card"
+        | "account_opened"
+        | "monthly_bills"
+        | "first_report"
+        | "first_score"
+        | "regular_card";
+    date: CalendarDate;
+    status: "done" | "current" | "upcoming";
+}
+
+/** The path of a user with no score. It starts today unless they already have a first account. */
+export function buildStarterPath(
+    firstOpenedOn: CalendarDate | null,
+    today: CalendarDate,
+): Milestone[] {
+    const createUpcoming = (name: Milestone["name"], monthCount: number): Milestone => ({
+        name,
+        date: addCalendarMonths(firstOpenedOn ?? today, monthCount),
+        status: "upcoming",
     });
+    const firstMilestones: Milestone[] = firstOpenedOn
+        ? [
+              { name: "account_opened", date: firstOpenedOn, status: "done" },
+              { name: "monthly_bills", date: today, status: "current" },
+          ]
+        : [
+              { name: "secured_card", date: today, status: "current" },
+              createUpcoming("monthly_bills", MONTHS_TO_FIRST_BILL),
+              createUpcoming("first_report", MONTHS_TO_FIRST_REPORT),
+          ];
+    return [
+        ...firstMilestones,
+        createUpcoming("first_score", MONTHS_TO_FIRST_SCORE),
+        createUpcoming("regular_card", MONTHS_TO_REGULAR_CARD),
+    ];
 }

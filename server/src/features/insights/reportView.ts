@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import { listDisownedAccountKeys } from "../disputes/disownedAccounts";
 import { listLatestSnapshots, type Snapshot } from "../score/snapshots";
 
-/** An account that the user disowned on one bureau's report is disowned on every report. */
+/** The disowned keys are those of the latest reports. An older report may use other keys. */
 export async function loadReportView(
     context: Context,
     { userId, report }: Snapshot,
