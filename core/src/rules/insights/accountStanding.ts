@@ -1,5 +1,9 @@
 import type { AdverseStatus, CreditAccount } from "../../api/creditReport";
 
+/** The lender has stopped expecting repayment on the original terms. */
+export const LOSS_STATUSES: AdverseStatus[] = ["settled", "written_off", "sold"];
+export const LEGAL_STATUSES: AdverseStatus[] = ["suit_filed", "wilful_default"];
+
 export function hasStatus(account: CreditAccount, ...statuses: AdverseStatus[]): boolean {
     return account.adverseStatuses.some((status) => statuses.includes(status));
 }

@@ -18,12 +18,13 @@ function isDelinquent({ overdueAmount, paymentHistory: [latestMonth] }: CreditAc
     return overdueAmount > 0 || (latestMonth !== undefined && isLateMonth(latestMonth));
 }
 
-/** Returns the newest month that is late in `account` and not in `other`. */
-function findExtraLateMonth(account: CreditAccount, other: CreditAccount) {
-    const otherMonths = other.paymentHistory.filter(isLateMonth).map(({ month }) => month);
-    return account.paymentHistory.find(
-        (entry) => isLateMonth(entry) && !otherMonths.includes(entry.month),
-    );
+/** Returns the newest late month of `account` that `other` shows as on time or as less late. */
+function findWorseMonth(account: CreditAccount, other: CreditAccount) {
+    const otherLateMonths = other.paymentHistory.filter(isLateMonth);
+    return account.paymentHistory.filter(isLateMonth).find(({ month, daysPastDue }) => {
+        const counterpart = otherLateMonths.find((entry) => entry.month === month);
+        return !counterpart || (daysPastDue ?? 0) > (counterpart.daysPastDue ?? Infinity);
+    });
 }
 
 function compareStatuses(previous: CreditAccount, current: CreditAccount): ReportChange[] {
@@ -35,12 +36,15 @@ function compareStatuses(previous: CreditAccount, current: CreditAccount): Repor
 }
 
 function compareLateMonths(previous: CreditAccount, current: CreditAccount): ReportChange[] {
-    const added = findExtraLateMonth(current, previous);
+    const added = findWorseMonth(current, previous);
     if (added) {
         const { month, daysPastDue } = added;
         return [createChange("payment_late", { month, daysPastDue: daysPastDue ?? undefined })];
     }
-    const removed = findExtraLateMonth(previous, current);
+    const lateMonths = current.paymentHistory.filter(isLateMonth).map(({ month }) => month);
+    const removed = previous.paymentHistory.find(
+        (entry) => isLateMonth(entry) && !lateMonths.includes(entry.month),
+    );
     return removed ? [createChange("late_mark_removed", { month: removed.month })] : [];
 }
 

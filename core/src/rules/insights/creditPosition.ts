@@ -2,7 +2,7 @@ import type { CreditAccount } from "../../api/creditReport";
 import type { CreditPosition, OverdueDebt, PositionCard } from "../../api/insights";
 import { summarizeAccount } from "../score/factorEvidence";
 import { listOpenCards } from "../score/utilisation";
-import { hasStatus } from "./accountStanding";
+import { hasStatus, LEGAL_STATUSES } from "./accountStanding";
 import type { ReportView } from "./reportView";
 
 function findExclusion(view: ReportView, account: CreditAccount): OverdueDebt["exclusion"] {
@@ -23,7 +23,7 @@ function describeOverdueDebt(view: ReportView, account: CreditAccount): OverdueD
             !account.isOpen ||
             overdueAmount > balance ||
             view.getStaleDate(account) !== undefined ||
-            hasStatus(account, "written_off", "suit_filed", "wilful_default"),
+            hasStatus(account, "written_off", ...LEGAL_STATUSES),
         exclusion: findExclusion(view, account),
     };
 }

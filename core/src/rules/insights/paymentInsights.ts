@@ -4,7 +4,7 @@ import type { ScoreFactors } from "../../api/score";
 import { addCalendarMonths } from "../calendar";
 import { summarizeAccount } from "../score/factorEvidence";
 import { isLateMonth } from "../score/paymentHistory";
-import { hasStatus, isInGoodStanding } from "./accountStanding";
+import { hasStatus, isInGoodStanding, LEGAL_STATUSES, LOSS_STATUSES } from "./accountStanding";
 import { createInsight } from "./insight";
 import type { ReportView } from "./reportView";
 
@@ -16,9 +16,9 @@ const MAX_LISTED_LATE_MONTHS = 3;
 function classifyDebt(account: CreditAccount): Insight["code"] | undefined {
     const { isOpen, overdueAmount, balance } = account;
     if (overdueAmount > balance) return "overdue_above_balance";
-    if (hasStatus(account, "sold", "settled", "written_off")) {
+    if (hasStatus(account, ...LOSS_STATUSES)) {
         // The insight on a legal action lists these statuses too, and its step comes first.
-        if (hasStatus(account, "suit_filed", "wilful_default")) return undefined;
+        if (hasStatus(account, ...LEGAL_STATUSES)) return undefined;
         if (hasStatus(account, "sold")) return "debt_sold";
         return hasStatus(account, "settled") || balance === 0 ? "adverse_mark" : "written_off";
     }
@@ -29,7 +29,7 @@ function classifyDebt(account: CreditAccount): Insight["code"] | undefined {
 
 function classifyGuarantee(account: CreditAccount): Insight["code"] | undefined {
     if (account.overdueAmount > 0) return "guarantee_overdue";
-    if (hasStatus(account, "settled", "written_off", "sold")) return "adverse_mark";
+    if (hasStatus(account, ...LOSS_STATUSES)) return "adverse_mark";
     return account.isOpen ? "guarantee" : undefined;
 }
 
@@ -47,7 +47,7 @@ function classifyAccount(
     const debtCode =
         account.ownership === "guarantor" ? classifyGuarantee(account) : classifyDebt(account);
     if (debtCode) codes.push(debtCode);
-    if (hasStatus(account, "suit_filed", "wilful_default")) codes.push("legal_action");
+    if (hasStatus(account, ...LEGAL_STATUSES)) codes.push("legal_action");
     if (isRecentlyLate && codes.length === 0) codes.push("late_payments");
     if (account.ownership === "joint" && account.isOpen && account.balance > 0)
         codes.push("joint_account");

@@ -2,7 +2,7 @@ import type { CreditAccount } from "../../api/creditReport";
 import type { CreditPosition, PointRange, PositionCard } from "../../api/insights";
 import type { PlanSchedule, PlanStep } from "../../api/plan";
 import { PAISE_PER_RUPEE, sumAmounts, type Paise } from "../money";
-import { hasStatus } from "./accountStanding";
+import { hasStatus, LOSS_STATUSES } from "./accountStanding";
 import { buildCreditPosition } from "./creditPosition";
 import { matchAccounts } from "./matchAccounts";
 import {
@@ -94,6 +94,11 @@ export function schedulePlan(position: CreditPosition, monthlyBudget: Paise): Pl
     };
 }
 
+/** A debt that was settled, written off or sold can fall to zero without having been paid. */
+function hasNewLossStatus(before: CreditAccount, after: CreditAccount): boolean {
+    return LOSS_STATUSES.some((status) => hasStatus(after, status) && !hasStatus(before, status));
+}
+
 /** Returns the steps of a plan made on `initial` that `latest` shows as done. */
 export function listCompletedSteps(initial: ReportView, latest: ReportView): PlanStep[] {
     const initialPosition = buildCreditPosition(initial);
@@ -101,11 +106,10 @@ export function listCompletedSteps(initial: ReportView, latest: ReportView): Pla
     const targetBalances = new Map(
         applySteps(initialPosition.cards, steps).map(({ key, balance }) => [key, balance]),
     );
-    const latestAccounts = new Map<string, CreditAccount>(
-        matchAccounts(initial.accounts, latest.accounts).pairs.map(([{ key }, account]) => [
-            key,
-            account,
-        ]),
+    const latestAccounts = new Map(
+        matchAccounts(initial.accounts, latest.accounts)
+            .pairs.filter(([before, after]) => !hasNewLossStatus(before, after))
+            .map(([{ key }, after]) => [key, after]),
     );
     const latestCards = buildCreditPosition(latest).cards;
     const isUnderThreshold =
@@ -113,14 +117,8 @@ export function listCompletedSteps(initial: ReportView, latest: ReportView): Pla
 
     return steps.filter(({ kind, account: { key } }) => {
         const account = latestAccounts.get(key);
-        // A debt that was removed, settled or sold leaves the plan without having been paid.
-        if (!account || hasStatus(account, "settled", "sold")) return false;
-        if (kind === "overdue") {
-            return (
-                account.overdueAmount === 0 &&
-                !(hasStatus(account, "written_off") && account.balance > 0)
-            );
-        }
+        if (!account) return false;
+        if (kind === "overdue") return account.overdueAmount === 0;
         return isUnderThreshold || account.balance <= (targetBalances.get(key) ?? 0);
     });
 }

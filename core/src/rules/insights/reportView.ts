@@ -1,6 +1,6 @@
 import type { CreditAccount, CreditReport } from "../../api/creditReport";
 import { addCalendarMonths, type CalendarDate } from "../calendar";
-import { hasStatus } from "./accountStanding";
+import { hasStatus, LOSS_STATUSES } from "./accountStanding";
 
 /** Lenders report at least monthly, so figures older than this are no longer being updated. */
 const STALE_AFTER_MONTHS = 3;
@@ -13,7 +13,7 @@ export interface ReportView extends CreditReport {
 }
 
 function isActive(account: CreditAccount): boolean {
-    return account.isOpen && !hasStatus(account, "written_off", "settled", "sold");
+    return account.isOpen && !hasStatus(account, ...LOSS_STATUSES);
 }
 
 function getDaysPastDue({ paymentHistory }: CreditAccount): number {
