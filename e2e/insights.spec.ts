@@ -71,12 +71,7 @@ test("the simulator combines actions offline and saves them once online", async 
     await openFromScore(page, "typical", "Simulator");
     await expect(findField(page, "Amount to pay")).toBeVisible();
     await context.setOffline(true);
-    for (const name of [
-        "Pay down cards",
-        "Take a loan",
-        "Miss a payment",
-        "Close my oldest card",
-    ]) {
+    for (const name of ["Pay down", "New loan", "Miss a payment", "Close oldest card"]) {
         await page.getByRole("checkbox", { name }).click();
     }
     await findField(page, "Loan amount").fill("5 lakh");

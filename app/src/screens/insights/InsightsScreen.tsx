@@ -1,8 +1,11 @@
+import type { Insight } from "@seedhi/core/api/insights";
+import { isPriorityInsight } from "@seedhi/core/rules/insights/deriveInsights";
 import { listPlanSteps } from "@seedhi/core/rules/insights/plan";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import DetailPage from "../../components/DetailPage";
+import Notice from "../../components/Notice";
 import PendingPage from "../../components/PendingPage";
 import Section from "../../components/Section";
 import type { ScreenProps } from "../../navigation/types";
@@ -13,6 +16,10 @@ import InsightCounts from "./InsightCounts";
 
 const EXPANDED_INSIGHT_COUNT = 2;
 
+function listPaidAccountKeys({ code, account, payments = [] }: Insight): string[] {
+    return code === "overdue" && account ? [account.key] : payments.map(({ card }) => card.key);
+}
+
 export default function InsightsScreen({ route, navigation }: ScreenProps<"Insights">) {
     const { snapshotId } = route.params;
     const { t } = useTranslation(["insightScreens", "credit"]);
@@ -22,9 +29,24 @@ export default function InsightsScreen({ route, navigation }: ScreenProps<"Insig
 
     const { bureau, reportDate, insights, position } = query.data;
     const { score } = position;
-    const concerns = insights.filter(({ isStrength }) => !isStrength);
+    const priorities = insights.filter(isPriorityInsight);
     const strengths = insights.filter(({ isStrength }) => isStrength);
-    const cardProps = { snapshotId, hasScore: score !== null };
+    const notes = insights.filter((insight) => !insight.isStrength && !isPriorityInsight(insight));
+    const paidKeys = priorities.flatMap(listPaidAccountKeys);
+    const hasOverlappingPayments = new Set(paidKeys).size < paidKeys.length;
+
+    function renderCard(insight: Insight, index: number) {
+        return (
+            <InsightCard
+                key={insight.id}
+                insight={insight}
+                snapshotId={snapshotId}
+                hasScore={score !== null}
+                isInitiallyExpanded={isPriorityInsight(insight) && index < EXPANDED_INSIGHT_COUNT}
+            />
+        );
+    }
+
     const dock = listPlanSteps(position).length > 0 && (
         <Button
             label={t(hasPlan ? "insights.openPlan" : "insights.startPlan")}
@@ -35,27 +57,13 @@ export default function InsightsScreen({ route, navigation }: ScreenProps<"Insig
     return (
         <DetailPage title={t("insights.title")} dock={dock} onRefresh={query.refetch}>
             <InsightCounts insights={insights} />
-            <View className="gap-3">
-                {concerns.map((insight, index) => (
-                    <InsightCard
-                        key={insight.id}
-                        insight={insight}
-                        isInitiallyExpanded={index < EXPANDED_INSIGHT_COUNT}
-                        {...cardProps}
-                    />
-                ))}
-            </View>
+            {priorities.length > 0 && <View className="gap-3">{priorities.map(renderCard)}</View>}
+            {hasOverlappingPayments && <Notice message={t("insights.overlap")} />}
             {strengths.length > 0 && (
-                <Section title={t("insights.strengthsTitle")}>
-                    {strengths.map((insight) => (
-                        <InsightCard
-                            key={insight.id}
-                            insight={insight}
-                            isInitiallyExpanded={false}
-                            {...cardProps}
-                        />
-                    ))}
-                </Section>
+                <Section title={t("insights.strengthsTitle")}>{strengths.map(renderCard)}</Section>
+            )}
+            {notes.length > 0 && (
+                <Section title={t("insights.notesTitle")}>{notes.map(renderCard)}</Section>
             )}
             <Footnote
                 text={t("insights.source", {

@@ -14,7 +14,7 @@ export default function ScoreNextStepsSection({ snapshotId }: ScoreNextStepsSect
     const { t } = useTranslation("insightScreens");
     const navigation = useAppNavigation();
     return (
-        <TopInsightSection snapshotId={snapshotId}>
+        <TopInsightSection snapshotId={snapshotId} isCompact>
             <ChoiceTiles
                 options={[
                     { value: "Insights", label: t("nextStep.insights"), icon: Lightbulb },

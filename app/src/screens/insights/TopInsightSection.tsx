@@ -11,11 +11,17 @@ import InsightStep from "./InsightStep";
 
 interface TopInsightSectionProps {
     snapshotId: string;
+    /** Omits the step under the insight's heading. */
+    isCompact?: boolean;
     /** Follows the insight, and is rendered even while that loads or fails. */
     children?: ReactNode;
 }
 
-export default function TopInsightSection({ snapshotId, children }: TopInsightSectionProps) {
+export default function TopInsightSection({
+    snapshotId,
+    isCompact = false,
+    children,
+}: TopInsightSectionProps) {
     const { t } = useTranslation("insightScreens");
     const navigation = useAppNavigation();
     const insight = findTopInsight(useInsights(snapshotId).data?.insights ?? []);
@@ -29,7 +35,7 @@ export default function TopInsightSection({ snapshotId, children }: TopInsightSe
                     onPress={() => navigation.navigate("Insights", { snapshotId })}
                 >
                     <InsightHeading insight={insight} trailingIcon={ChevronRight} />
-                    {!insight.isStrength && <InsightStep insight={insight} />}
+                    {!isCompact && !insight.isStrength && <InsightStep insight={insight} />}
                 </Card>
             )}
             {children}

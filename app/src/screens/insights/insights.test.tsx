@@ -99,7 +99,7 @@ test("a payment above the balance is refused with the balance", async () => {
 test("saving sends every selected action", async () => {
     const { server } = await openRoute("Simulator");
     await fillField("Amount to pay", "70,000");
-    await pressControl("Open a new card", "checkbox");
+    await pressControl("New card", "checkbox");
     await pressControl("Save estimate");
     await expectText("Pay ₹70,000 + New card");
     expect(server.listRequests(createSimulationEndpoint)).toMatchObject([

@@ -1,18 +1,20 @@
 import { CHANGE_CODES, type ReportChange } from "../../api/changes";
 import type { CreditEnquiry, CreditReport } from "../../api/creditReport";
 import { isInEnquiryWindow, listRecentEnquiries } from "../score/enquiryWindow";
-import { calculateUtilisation } from "../score/utilisation";
+import { listOpenCards } from "../score/utilisation";
 import { compareAccounts } from "./compareAccounts";
 import { summarizeEnquiry } from "./enquirySummary";
 import { matchEnquiries } from "./matchAccounts";
+import { calculateWholePct } from "./payDown";
 import { createChange } from "./reportChange";
 
+function calculateReportPct({ accounts }: CreditReport): number | null {
+    return calculateWholePct(listOpenCards(accounts));
+}
+
 function compareUtilisation(previous: CreditReport, current: CreditReport): ReportChange[] {
-    const previousPct = calculateUtilisation(previous.accounts).utilisationPct;
-    const currentPct = calculateUtilisation(current.accounts).utilisationPct;
-    if (previousPct === null || currentPct === null) return [];
-    const [from, to] = [Math.floor(previousPct), Math.floor(currentPct)];
-    if (from === to) return [];
+    const [from, to] = [calculateReportPct(previous), calculateReportPct(current)];
+    if (from === null || to === null || from === to) return [];
     return [createChange(to > from ? "utilisation_rose" : "utilisation_fell", { from, to })];
 }
 

@@ -29,10 +29,14 @@ export function deriveInsights(view: ReportView): Insight[] {
         .map(({ insight }) => insight);
 }
 
+export function isPriorityInsight({ severity, code }: Insight): boolean {
+    return severity !== "low" || code === "awaiting_score";
+}
+
 /** The most important step. A scored file with only minor notes leads with a strength instead. */
 export function findTopInsight(insights: Insight[]): Insight | undefined {
     return (
-        insights.find(({ severity, code }) => severity !== "low" || code === "awaiting_score") ??
+        insights.find(isPriorityInsight) ??
         insights.find(({ isStrength }) => isStrength) ??
         insights[0]
     );

@@ -32,7 +32,7 @@ const ACCOUNT_SIGNATURES: GetSignature<CreditAccount>[] = [
     ({ lenderName, group, openedOn }) => [normalizeLenderName(lenderName), group, openedOn],
     // The opening date was corrected.
     ({ lenderName, group, numberSuffix }) => [normalizeLenderName(lenderName), group, numberSuffix],
-    // Both the lender and the number are masked or changed.
+    // Neither the lender nor the number is comparable.
     (account) => [account.type, account.openedOn, getSanctionedAmount(account)],
 ];
 
@@ -40,6 +40,17 @@ const ENQUIRY_SIGNATURES: GetSignature<CreditEnquiry>[] = [
     ({ lenderName, enquiredOn }) => [normalizeLenderName(lenderName), enquiredOn],
     ({ purpose, enquiredOn }) => [purpose, enquiredOn],
 ];
+
+function hasKnownDifference(a: string | null, b: string | null): boolean {
+    return a !== null && b !== null && a !== b;
+}
+
+function hasConflictingIdentity(a: CreditAccount, b: CreditAccount): boolean {
+    return (
+        hasKnownDifference(a.numberSuffix, b.numberSuffix) &&
+        hasKnownDifference(normalizeLenderName(a.lenderName), normalizeLenderName(b.lenderName))
+    );
+}
 
 /** Ignores `key`, whose suffix depends on the order in which the bureau lists equal rows. */
 function compareContent(a: object, b: object): number {
@@ -63,6 +74,7 @@ function matchRows<Row extends object>(
     left: Row[],
     right: Row[],
     signatures: GetSignature<Row>[],
+    hasConflict: (a: Row, b: Row) => boolean = () => false,
 ): Matching<Row> {
     const pairs: [Row, Row][] = [];
     const leftOnly = new Set(left);
@@ -72,9 +84,11 @@ function matchRows<Row extends object>(
         const rightGroups = groupBySignature([...rightOnly], getSignature);
         for (const [signature, leftGroup] of groupBySignature([...leftOnly], getSignature)) {
             const rightGroup = rightGroups.get(signature)?.sort(compareContent) ?? [];
-            for (const [index, leftRow] of leftGroup.sort(compareContent).entries()) {
-                const rightRow = rightGroup[index];
-                if (!rightRow) break;
+            for (const leftRow of leftGroup.sort(compareContent)) {
+                const rightRow = rightGroup.find(
+                    (row) => rightOnly.has(row) && !hasConflict(leftRow, row),
+                );
+                if (!rightRow) continue;
                 pairs.push([leftRow, rightRow]);
                 leftOnly.delete(leftRow);
                 rightOnly.delete(rightRow);
@@ -89,7 +103,7 @@ export function matchAccounts(
     left: CreditAccount[],
     right: CreditAccount[],
 ): Matching<CreditAccount> {
-    return matchRows(left, right, ACCOUNT_SIGNATURES);
+    return matchRows(left, right, ACCOUNT_SIGNATURES, hasConflictingIdentity);
 }
 
 export function matchEnquiries(

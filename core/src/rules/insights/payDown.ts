@@ -2,12 +2,14 @@ import type { CardPayment, PositionCard } from "../../api/insights";
 import { PAISE_PER_RUPEE, sumAmounts, type Paise } from "../money";
 import { UTILISATION_THRESHOLD_PCT } from "../score/utilisation";
 
-export function sumBalances(cards: PositionCard[]): Paise {
+type CardAmounts = Pick<PositionCard, "balance" | "creditLimit">;
+
+export function sumBalances(cards: CardAmounts[]): Paise {
     return sumAmounts(cards.map(({ balance }) => balance));
 }
 
 /** Totals over the cards that report a limit, as in the utilisation factor. */
-export function sumLimitedCards(cards: PositionCard[]): { balance: Paise; limit: Paise } {
+export function sumLimitedCards(cards: CardAmounts[]): { balance: Paise; limit: Paise } {
     return {
         balance: sumBalances(cards.filter(({ creditLimit }) => creditLimit !== null)),
         limit: sumAmounts(cards.map(({ creditLimit }) => creditLimit ?? 0)),
@@ -15,7 +17,7 @@ export function sumLimitedCards(cards: PositionCard[]): { balance: Paise; limit:
 }
 
 /** Rounded down, so that one rupee under a threshold reads as under it. Null with no limit. */
-export function calculateWholePct(cards: PositionCard[]): number | null {
+export function calculateWholePct(cards: CardAmounts[]): number | null {
     const { balance, limit } = sumLimitedCards(cards);
     return limit === 0 ? null : Math.floor((100 * balance) / limit);
 }

@@ -6,15 +6,12 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import Scissors from "lucide-react-native/icons/scissors";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
-import IconTile from "../../../components/IconTile";
 import { getChangeTone, TINT_CLASSES } from "../../../theme/colors";
 
 const ACTION_ICONS: Record<ActionName, LucideIcon> = {
@@ -25,42 +22,24 @@ const ACTION_ICONS: Record<ActionName, LucideIcon> = {
     close_oldest_card: Scissors,
 };
 
-export interface ActionCardProps {
+interface ActionCardProps {
     name: ActionName;
-    isSelected: boolean;
-    onToggle: () => void;
     reasons: EffectReason[];
-    /** The action's inputs, shown while it is selected. */
-    children?: ReactNode;
+    /** The action's inputs. */
+    children: ReactNode;
 }
 
-export default function ActionCard({
-    name,
-    isSelected,
-    onToggle,
-    reasons,
-    children,
-}: ActionCardProps) {
+export default function ActionCard({ name, reasons, children }: ActionCardProps) {
     const { t } = useTranslation("simulator");
     return (
         <Card className="gap-3">
-            <Pressable
-                role="checkbox"
-                aria-checked={isSelected}
-                onPress={onToggle}
-                className="-m-3 flex-row items-center gap-3 p-3 active:opacity-70"
-            >
-                <IconTile icon={ACTION_ICONS[name]} tone={isSelected ? "brand" : "muted"} />
-                <AppText variant="row" className="flex-1">
+            <View className="flex-row items-center gap-2">
+                <Icon icon={ACTION_ICONS[name]} tone="brand" />
+                <AppText variant="row" role="heading" aria-level={2} className="flex-1">
                     {t(`actions.${name}`)}
                 </AppText>
-                <Icon
-                    icon={isSelected ? SquareCheck : Square}
-                    tone={isSelected ? "brand" : "muted"}
-                    size={24}
-                />
-            </Pressable>
-            {isSelected && children}
+            </View>
+            {children}
             {reasons.map((reason) => {
                 const range = EFFECT_RANGES[reason];
                 const tone = getChangeTone(range.low + range.high);

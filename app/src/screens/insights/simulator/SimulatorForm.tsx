@@ -10,13 +10,14 @@ import {
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import DetailPage from "../../../components/DetailPage";
 import ErrorNotice from "../../../components/ErrorNotice";
 import ListRow from "../../../components/ListRow";
+import Notice from "../../../components/Notice";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
 import Footnote from "../Footnote";
-import ActionCard, { type ActionCardProps } from "./ActionCard";
+import ActionCard from "./ActionCard";
+import ActionChips from "./ActionChips";
 import AmountInput from "./AmountInput";
 import ClosureDetails from "./ClosureDetails";
 import PayDownInputs from "./PayDownInputs";
@@ -46,17 +47,37 @@ export default function SimulatorForm({ snapshotId, position, initialAction }: S
         setDraft({ ...draft, ...changes });
     }
 
-    function getActionProps(name: ActionName): ActionCardProps {
-        const isSelected = draft.selectedNames.includes(name);
-        const otherNames = draft.selectedNames.filter((selectedName) => selectedName !== name);
+    function renderActionCard(name: ActionName) {
+        const error = errors.get(name);
         const isApplied = actions.some(({ action }) => action === name);
-        return {
-            name,
-            isSelected,
-            reasons: isApplied ? listEffectReasons(name, cards, resultingCards) : [],
-            onToggle: () =>
-                updateDraft({ selectedNames: isSelected ? otherNames : [...otherNames, name] }),
-        };
+        const reasons = isApplied ? listEffectReasons(name, cards, resultingCards) : [];
+        return (
+            <ActionCard key={name} name={name} reasons={reasons}>
+                {name === "pay_down" && (
+                    <PayDownInputs
+                        cards={cards}
+                        draft={draft}
+                        actions={actions}
+                        error={error}
+                        onChange={updateDraft}
+                    />
+                )}
+                {name === "take_loan" && (
+                    <AmountInput
+                        label={t("loanAmount")}
+                        value={draft.loanText}
+                        onChangeText={(loanText) => updateDraft({ loanText })}
+                        error={error}
+                    />
+                )}
+                {name === "close_oldest_card" &&
+                    (error ? (
+                        <ErrorNotice error={error} />
+                    ) : (
+                        <ClosureDetails cards={resultingCards} />
+                    ))}
+            </ActionCard>
+        );
     }
 
     return (
@@ -72,31 +93,12 @@ export default function SimulatorForm({ snapshotId, position, initialAction }: S
                 fromPct={calculateWholePct(cards)}
                 toPct={calculateWholePct(projection ? resultingCards : cards)}
             />
-            <View className="gap-3">
-                <ActionCard {...getActionProps("pay_down")}>
-                    <PayDownInputs
-                        cards={cards}
-                        draft={draft}
-                        actions={actions}
-                        error={errors.get("pay_down")}
-                        onChange={updateDraft}
-                    />
-                </ActionCard>
-                <ActionCard {...getActionProps("open_card")} />
-                <ActionCard {...getActionProps("take_loan")}>
-                    <AmountInput
-                        label={t("loanAmount")}
-                        value={draft.loanText}
-                        onChangeText={(loanText) => updateDraft({ loanText })}
-                        error={errors.get("take_loan")}
-                    />
-                </ActionCard>
-                <ActionCard {...getActionProps("miss_payment")} />
-                <ActionCard {...getActionProps("close_oldest_card")}>
-                    <ClosureDetails cards={cards} />
-                    <ErrorNotice error={errors.get("close_oldest_card") ?? null} />
-                </ActionCard>
-            </View>
+            <ActionChips
+                selectedNames={draft.selectedNames}
+                onChange={(selectedNames) => updateDraft({ selectedNames })}
+            />
+            {draft.selectedNames.length === 0 && <Notice message={t("chooseAction")} />}
+            {draft.selectedNames.map(renderActionCard)}
             {listPlanSteps(position).length > 0 && (
                 <ListRow
                     icon={ListChecks}
