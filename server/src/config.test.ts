@@ -21,6 +21,7 @@ test.each([
     ["ENCRYPTION_KEYS", "1:c2hvcnQ="],
     ["PUBLIC_URL", "http://api.seedhi.example"],
     ["CIBIL_API_KEY", ""],
+    ["PAYMENTS_URL", ""],
 ])("%s=%j is refused by name", (name, value) => {
     expect(() => readConfig({ ...validSettings, [name]: value })).toThrow(`${name}: `);
 });
