@@ -7,7 +7,11 @@ function createProject(platform) {
         resolver: "./test/resolver.js",
         setupFiles: ["react-native-gesture-handler/jestSetup"],
         setupFilesAfterEnv: ["./test/setup.js"],
-        moduleNameMapper: { "\\.css$": "<rootDir>/test/styles.generated.js" },
+        moduleNameMapper: {
+            "\\.css$": "<rootDir>/test/styles.generated.js",
+            // Metro bundles the source too. The worklets of the CommonJS build capture all of react-native.
+            "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+        },
         transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
         transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
             pattern.replace("(.pnpm|", "(.pnpm|uniwind|lucide-react-native|@gorhom|"),
