@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import Section from "../../components/Section";
 import SegmentedControl from "../../components/SegmentedControl";
 import { listBureauScores } from "../../queries/score";
+import ReminderPrompt from "../alerts/ReminderPrompt";
 import SecuredCardsSection from "../cards/SecuredCardsSection";
 import PossibleErrorsRow from "../disputes/PossibleErrorsRow";
 import HealthReportRow from "../healthReport/HealthReportRow";
@@ -69,11 +70,12 @@ export default function ScoreContent({ overview }: ScoreContentProps) {
                             <HistoryCard key={snapshotId} history={history} />
                         </Section>
                     )}
+                    {overview.consentExpiresAt !== null && <ReminderPrompt topic="refresh" />}
                     <Section title={t("factorsTitle")}>
                         <FactorTiles snapshotId={snapshotId} factors={factors} />
                     </Section>
                     <Section title={t("reportTitle")}>
-                        <PossibleErrorsRow snapshotId={snapshotId} />
+                        <PossibleErrorsRow />
                         <HealthReportRow snapshotId={snapshotId} />
                         <ReportDownloadRow snapshotId={snapshotId} />
                     </Section>

@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, getIndianDate } from "@seedhi/core/rules/calendar";
 import type { Context } from "@seedhi/server/context";
+import { markAllAlertsRead } from "@seedhi/server/features/alerts/service";
 import { grantConsent } from "@seedhi/server/features/consents/service";
 import { saveProfile } from "@seedhi/server/features/profile/service";
 import { createUser, updateUser } from "@seedhi/server/features/profile/users";
@@ -52,6 +53,7 @@ export function seedTestLogin(
                 await bindBureauFile(standInUrl, { ...login, file: name, reportDate });
                 if (index % PULLS_PER_CONSENT === 0)
                     await grantConsent(transaction, { userId, kind: "bureau_pull" });
+                await markAllAlertsRead(transaction, userId);
                 await pullBureaus(transaction, userId);
             }
             await updateUser(transaction, userId, { lastActiveAt: now });
