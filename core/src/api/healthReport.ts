@@ -48,6 +48,7 @@ const bureauComparisonSchema = z.object({
     ),
 });
 export type BureauComparison = z.output<typeof bureauComparisonSchema>;
+export type ComparedAccount = BureauComparison["accounts"][number];
 
 const detailedAccountSchema = creditAccountSchema.extend({
     status: accountStatusSchema,

@@ -1,5 +1,10 @@
+import AlertsScreen from "../../screens/alerts/AlertsScreen";
+import NotificationSettingsScreen from "../../screens/alerts/NotificationSettingsScreen";
 import type { ScreenMap } from "../types";
 
-export type AlertsRoutes = Record<never, undefined>;
+export type AlertsRoutes = { Alerts: undefined; NotificationSettings: undefined };
 
-export const alertsScreens: ScreenMap<AlertsRoutes> = {};
+export const alertsScreens: ScreenMap<AlertsRoutes> = {
+    Alerts: AlertsScreen,
+    NotificationSettings: NotificationSettingsScreen,
+};

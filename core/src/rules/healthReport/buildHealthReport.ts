@@ -1,5 +1,10 @@
 import type { CreditAccount, CreditReport } from "../../api/creditReport";
-import type { BureauComparison, HealthReport, ReportTotals } from "../../api/healthReport";
+import type {
+    BureauComparison,
+    ComparedAccount,
+    HealthReport,
+    ReportTotals,
+} from "../../api/healthReport";
 import { getAccountStatus } from "../disputes/accountStatus";
 import { getClaimEntry } from "../disputes/claims";
 import { findPossibleErrors } from "../disputes/possibleErrors";
@@ -8,8 +13,6 @@ import { sumAmounts } from "../money";
 import { summarizeAccount } from "../score/factorEvidence";
 import { calculateFactors } from "../score/factors";
 import { listDisputeTips } from "./disputeTips";
-
-type ComparedAccount = BureauComparison["accounts"][number];
 
 function calculateTotals(report: CreditReport): ReportTotals {
     const { bureau, reportDate, score, accounts } = report;
