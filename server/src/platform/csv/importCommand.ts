@@ -1,11 +1,10 @@
 import { readFile, stat } from "node:fs/promises";
 import { isDeepStrictEqual } from "node:util";
 import type { Command } from "commander";
-import { sql } from "drizzle-orm";
 import type * as z from "zod";
 import type { Context } from "../../context";
 import type { CommandTools } from "../../feature";
-import { acquireTransactionLock, runInTransaction } from "../database";
+import { runImport } from "../runImport";
 import { throwIfProblems, type CsvProblem } from "./csvError";
 import { describeColumns } from "./header";
 import { readCsv, type CsvRow } from "./readCsv";
@@ -70,7 +69,7 @@ async function readImportFile(filePath: string): Promise<Buffer> {
 /** Registers `<name> <file> [--dry-run]`, which imports every row of a CSV file or none. */
 export function registerImportCommand<Schema extends z.ZodObject>(
     program: Command,
-    { runWithContext, printLine }: CommandTools,
+    tools: CommandTools,
     { name, description, rowSchema, uniqueColumn, importRows }: CsvImport<Schema>,
 ): void {
     program
@@ -81,18 +80,8 @@ export function registerImportCommand<Schema extends z.ZodObject>(
         .action(async (filePath: string, { dryRun }: { dryRun?: true }) => {
             const rows = readCsv(await readImportFile(filePath), rowSchema);
             throwIfProblems(listDuplicates(rows, uniqueColumn));
-
-            const lines = await runWithContext((context) =>
-                runInTransaction(context, async (transaction) => {
-                    await acquireTransactionLock(transaction.db, name);
-                    await transaction.db.execute(sql`savepoint before_import`);
-                    const summary = await importRows(transaction, rows);
-                    if (dryRun)
-                        await transaction.db.execute(sql`rollback to savepoint before_import`);
-                    return summary;
-                }),
+            await runImport(tools, { name, dryRun }, (transaction) =>
+                importRows(transaction, rows),
             );
-            for (const line of lines) printLine(line);
-            if (dryRun) printLine("Dry run: nothing was saved.");
         });
 }
