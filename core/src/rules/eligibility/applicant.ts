@@ -8,7 +8,7 @@ import {
     countDaysBetween,
     type CalendarDate,
 } from "../calendar";
-import { getLastCountedDate } from "../score/enquiryWindow";
+import { getLastCountedDate, isInEnquiryWindow } from "../score/enquiryWindow";
 import { isLateMonth } from "../score/paymentHistory";
 import {
     calculateExistingEmis,
@@ -45,21 +45,21 @@ function getLatePaymentEndDate(month: string): CalendarDate {
 
 /** The windows end today, not on the report's date, so an entry ages out between two reports. */
 function summarizeCredit(report: CreditReport, today: CalendarDate): Applicant["credit"] {
-    const selectCurrentDates = (endDates: CalendarDate[]) =>
-        endDates.filter((date) => date >= today).sort();
-    const lateMonths = report.accounts.flatMap(({ paymentHistory }) =>
-        paymentHistory.filter(isLateMonth),
-    );
-    const enquiryEndDates = selectCurrentDates(
-        report.enquiries.map(({ enquiredOn }) => getLastCountedDate(enquiredOn)),
-    );
+    const enquiryEndDates = report.enquiries
+        .filter(({ enquiredOn }) => isInEnquiryWindow(enquiredOn, today))
+        .map(({ enquiredOn }) => getLastCountedDate(enquiredOn))
+        .sort();
+    const firstCountedMonth = addCalendarMonths(today, -LATE_PAYMENT_WINDOW_MONTHS).slice(0, 7);
+    const latePaymentEndDates = report.accounts
+        .flatMap(({ paymentHistory }) => paymentHistory)
+        .filter((payment) => payment.month >= firstCountedMonth && isLateMonth(payment))
+        .map(({ month }) => getLatePaymentEndDate(month))
+        .sort();
     return {
         score: report.score,
         enquiryCount: report.unlistedEnquiryCount ?? enquiryEndDates.length,
         enquiryEndDates,
-        latePaymentEndDates: selectCurrentDates(
-            lateMonths.map(({ month }) => getLatePaymentEndDate(month)),
-        ),
+        latePaymentEndDates,
     };
 }
 

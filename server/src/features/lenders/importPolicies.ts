@@ -10,7 +10,7 @@ import {
     idCell,
     percentCell,
 } from "../../platform/csv/cells";
-import { throwIfProblems, type CsvProblem } from "../../platform/csv/csvError";
+import { listViolations, throwIfProblems, type CsvProblem } from "../../platform/csv/csvError";
 import { describeChanges, type CsvImport } from "../../platform/csv/importCommand";
 import type { CsvRow } from "../../platform/csv/readCsv";
 import { listLenderPolicies, saveLenderPolicies, type LenderPolicy } from "./policies";
@@ -27,27 +27,22 @@ const pincodePrefixCell = z
     )
     .transform((text) => text.replace("*", ""));
 
-const policyRowSchema = z
-    .object({
-        productId: idCell,
-        minScore: defineIntegerCell(300, 900).optional(),
-        minAge: defineIntegerCell(18, 100).optional(),
-        maxAge: defineIntegerCell(18, 100).optional(),
-        minMonthlyIncomeSalaried: amountCell.optional(),
-        minMonthlyIncomeSelfEmployed: amountCell.optional(),
-        minBusinessYears: defineIntegerCell(0, 50).optional(),
-        pincodes: defineListCell(pincodePrefixCell).optional(),
-        maxEnquiries: defineIntegerCell(0, 99).optional(),
-        maxLatePayments: defineIntegerCell(0, 99).optional(),
-        maxFoir: percentCell.optional(),
-        minLimit: amountCell.optional(),
-        minDeposit: amountCell.optional(),
-        documents: defineListCell(defineEnumCell(documentTypeSchema.options)).optional(),
-    })
-    .refine(({ minAge = 0, maxAge = Infinity }) => minAge <= maxAge, {
-        path: ["maxAge"],
-        message: "is below min_age",
-    });
+const policyRowSchema = z.object({
+    productId: idCell,
+    minScore: defineIntegerCell(300, 900).optional(),
+    minAge: defineIntegerCell(18, 100).optional(),
+    maxAge: defineIntegerCell(18, 100).optional(),
+    minMonthlyIncomeSalaried: amountCell.optional(),
+    minMonthlyIncomeSelfEmployed: amountCell.optional(),
+    minBusinessYears: defineIntegerCell(0, 50).optional(),
+    pincodes: defineListCell(pincodePrefixCell).optional(),
+    maxEnquiries: defineIntegerCell(0, 99).optional(),
+    maxLatePayments: defineIntegerCell(0, 99).optional(),
+    maxFoir: percentCell.optional(),
+    minLimit: amountCell.optional(),
+    minDeposit: amountCell.optional(),
+    documents: defineListCell(defineEnumCell(documentTypeSchema.options)).optional(),
+});
 
 type PolicyRow = CsvRow<typeof policyRowSchema>;
 
@@ -76,50 +71,76 @@ function buildPolicy(row: PolicyRow): LenderPolicy {
     };
 }
 
-function findRowProblem(row: PolicyRow, product: Product | undefined): CsvProblem | undefined {
-    const { rowNumber, productId, minLimit, minDeposit, documents, ...ruleCells } = row;
-    if (!product) {
-        return {
-            rowNumber,
-            column: "productId",
-            cause: `"${productId}" is not a product; see list-products`,
-        };
-    }
-    if (!product.lender.isPartner) {
-        return {
-            rowNumber,
-            column: "productId",
-            cause: `its lender ${product.lenderId} is not a partner; see add-partner`,
-        };
-    }
-    if (Object.values(ruleCells).every((value) => value === undefined)) {
-        return { rowNumber, cause: "has no rule, so it would pre-qualify every user" };
-    }
-    if (product.isSecured && row.minScore !== undefined) {
-        return { rowNumber, column: "minScore", cause: "must be empty for a secured card" };
-    }
-    if (product.isSecured && !minDeposit) {
-        return { rowNumber, column: "minDeposit", cause: "is required for a secured card" };
-    }
-    if (!product.isSecured && minDeposit) {
-        return { rowNumber, column: "minDeposit", cause: "applies only to a secured card" };
-    }
-    if (product.category === "card" && !product.isSecured && !minLimit) {
-        return { rowNumber, column: "minLimit", cause: "is required for an unsecured card" };
-    }
-    return undefined;
+function convertToMonthly(yearlyIncome: Paise | null): Paise | undefined {
+    return yearlyIncome === null ? undefined : yearlyIncome / 12;
 }
 
-async function importPolicies(transaction: Context, rows: PolicyRow[]): Promise<string[]> {
+/** A column that the sheet omits keeps its stored value. Only an empty cell removes a rule. */
+function fillOmittedColumns(row: PolicyRow, stored: LenderPolicy | undefined): PolicyRow {
+    if (!stored) return row;
+    const { criteria } = stored;
+    return {
+        minScore: criteria.minScore ?? undefined,
+        minAge: criteria.minAge ?? undefined,
+        maxAge: criteria.maxAge ?? undefined,
+        minMonthlyIncomeSalaried: convertToMonthly(criteria.minYearlyIncomeSalaried),
+        minMonthlyIncomeSelfEmployed: convertToMonthly(criteria.minYearlyIncomeSelfEmployed),
+        minBusinessYears: criteria.minBusinessYears ?? undefined,
+        pincodes: stored.pincodePrefixes ?? undefined,
+        maxEnquiries: criteria.maxEnquiries ?? undefined,
+        maxLatePayments: criteria.maxLatePayments ?? undefined,
+        maxFoir: criteria.maxFoirPct ?? undefined,
+        minLimit: criteria.minCreditLimit ?? undefined,
+        minDeposit: criteria.minDeposit ?? undefined,
+        documents: stored.requiredDocuments,
+        ...row,
+    };
+}
+
+function listRowProblems(row: PolicyRow, product: Product | undefined): CsvProblem[] {
+    const { rowNumber, productId, minLimit, minDeposit, documents, ...ruleCells } = row;
+    if (!product) {
+        return [
+            {
+                rowNumber,
+                column: "productId",
+                cause: `"${productId}" is not a product; see list-products`,
+            },
+        ];
+    }
+
+    const { isSecured, category, lender } = product;
+    const hasNoRule = Object.values(ruleCells).every((value) => value === undefined);
+    return listViolations(row, [
+        [
+            !lender.isPartner,
+            "productId",
+            `its lender ${lender.id} is not a partner; see add-partner`,
+        ],
+        [hasNoRule, "productId", "has no rule, so it would pre-qualify every user"],
+        [(row.maxAge ?? Infinity) < (row.minAge ?? 0), "maxAge", "is below min_age"],
+        [isSecured && row.minScore !== undefined, "minScore", "must be empty for a secured card"],
+        [isSecured && !minDeposit, "minDeposit", "is required for a secured card"],
+        [!isSecured && Boolean(minDeposit), "minDeposit", "applies only to a secured card"],
+        [
+            category === "card" && !isSecured && !minLimit,
+            "minLimit",
+            "is required for an unsecured card",
+        ],
+    ]);
+}
+
+async function importPolicies(transaction: Context, sheetRows: PolicyRow[]): Promise<string[]> {
     const products = await getProductsById(
         transaction,
-        rows.map(({ productId }) => productId),
+        sheetRows.map(({ productId }) => productId),
     );
-    throwIfProblems(rows.flatMap((row) => findRowProblem(row, products.get(row.productId)) ?? []));
-
     const storedPolicies = new Map(
         (await listLenderPolicies(transaction)).map((policy) => [policy.productId, policy]),
     );
+    const rows = sheetRows.map((row) => fillOmittedColumns(row, storedPolicies.get(row.productId)));
+    throwIfProblems(rows.flatMap((row) => listRowProblems(row, products.get(row.productId))));
+
     const policies = rows.map(buildPolicy);
     await saveLenderPolicies(transaction, policies);
     return describeChanges(

@@ -69,6 +69,12 @@ test("the output tells added, unchanged and changed products apart", async () =>
     );
 });
 
+test("a column that the sheet omits keeps its stored value", async () => {
+    await importRow({ product_id: "fee-loan", min_fee: "999" });
+    await importRow({ product_id: "fee-loan" });
+    expect((await findLoan("fee-loan")).terms.minFee).toBe(999_00);
+});
+
 test("a dry run saves nothing", async () => {
     await importRow({ product_id: "draft-loan" }, "--dry-run");
     expect(await findLoan("draft-loan")).toBeUndefined();

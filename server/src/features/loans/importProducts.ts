@@ -15,7 +15,12 @@ import {
     idCell,
     percentCell,
 } from "../../platform/csv/cells";
-import { throwIfProblems, type CsvProblem } from "../../platform/csv/csvError";
+import {
+    listViolations,
+    throwIfProblems,
+    type CsvProblem,
+    type RowCheck,
+} from "../../platform/csv/csvError";
 import { describeChanges, type CsvImport } from "../../platform/csv/importCommand";
 import type { CsvRow } from "../../platform/csv/readCsv";
 import { listLenders } from "../lenders/lenders";
@@ -46,7 +51,6 @@ const productRowSchema = z.object({
 });
 
 type ProductRow = CsvRow<typeof productRowSchema>;
-type RowCheck = [isViolated: boolean, column: keyof ProductRow, cause: string];
 
 function buildTerms(row: ProductRow): LoanTerms {
     const { minAmount, maxAmount, minTenureMonths, maxTenureMonths } = row;
@@ -70,11 +74,23 @@ function buildRateCard(row: ProductRow): RateCard {
     return { id, lenderId, category, name, isActive, terms: buildTerms(row) };
 }
 
+/** An optional column that the sheet omits keeps its stored value. */
+function fillOmittedColumns(row: ProductRow, product?: Product, terms?: LoanTerms): ProductRow {
+    return {
+        minFee: terms?.minFee,
+        maxFee: terms?.maxFee ?? undefined,
+        transferCategory: terms?.transferCategory ?? undefined,
+        instantDisbursal: terms?.hasInstantDisbursal,
+        active: product?.isActive,
+        ...row,
+    };
+}
+
 function checkOwnership(
     row: ProductRow,
     stored: Product | undefined,
     partnerIds: Set<string>,
-): RowCheck[] {
+): RowCheck<ProductRow>[] {
     const { lenderId, category } = stored ?? row;
     return [
         [
@@ -95,7 +111,7 @@ function checkOwnership(
     ];
 }
 
-function checkConsistency(row: ProductRow): RowCheck[] {
+function checkConsistency(row: ProductRow): RowCheck<ProductRow>[] {
     const terms = buildTerms(row);
     const isTransfer = row.category === "balance_transfer";
     return [
@@ -130,7 +146,7 @@ function checkConsistency(row: ProductRow): RowCheck[] {
     ];
 }
 
-function checkCategoryLimits(row: ProductRow): RowCheck[] {
+function checkCategoryLimits(row: ProductRow): RowCheck<ProductRow>[] {
     const category = row.category === "balance_transfer" ? row.transferCategory : row.category;
     if (!category) return [];
     const { minAmount, maxAmount, minTenureMonths, maxTenureMonths } = LOAN_LIMITS[category];
@@ -164,21 +180,22 @@ function listRowProblems(
     stored: Product | undefined,
     partnerIds: Set<string>,
 ): CsvProblem[] {
-    return [
+    return listViolations(row, [
         ...checkOwnership(row, stored, partnerIds),
         ...checkConsistency(row),
         ...checkCategoryLimits(row),
-    ]
-        .filter(([isViolated]) => isViolated)
-        .map(([, column, cause]) => ({ rowNumber: row.rowNumber, column, cause }));
+    ]);
 }
 
-async function importProducts(transaction: Context, rows: ProductRow[]): Promise<string[]> {
-    const productIds = rows.map(({ productId }) => productId);
+async function importProducts(transaction: Context, sheetRows: ProductRow[]): Promise<string[]> {
+    const productIds = sheetRows.map(({ productId }) => productId);
     const storedProducts = await getProductsById(transaction, productIds);
     const storedTerms = await getTermsByProductId(transaction, productIds);
     const lenders = await listLenders(transaction);
     const partnerIds = new Set(lenders.filter(({ isPartner }) => isPartner).map(({ id }) => id));
+    const rows = sheetRows.map((row) =>
+        fillOmittedColumns(row, storedProducts.get(row.productId), storedTerms.get(row.productId)),
+    );
     throwIfProblems(
         rows.flatMap((row) => listRowProblems(row, storedProducts.get(row.productId), partnerIds)),
     );

@@ -19,9 +19,20 @@ export class CsvError extends Error {
         const lines = problems.slice(0, MAX_LISTED_PROBLEMS).map(formatProblem);
         if (problems.length > lines.length)
             lines.push(`…and ${problems.length - lines.length} more.`);
-        super([...lines, "Nothing was imported."].join("\n"));
+        super(["Nothing was imported.", ...lines].join("\n"));
         this.name = "CsvError";
     }
+}
+
+export type RowCheck<Row> = [isViolated: boolean, column: keyof Row & string, cause: string];
+
+export function listViolations<Row extends { rowNumber: number }>(
+    { rowNumber }: Row,
+    checks: RowCheck<Row>[],
+): CsvProblem[] {
+    return checks
+        .filter(([isViolated]) => isViolated)
+        .map(([, column, cause]) => ({ rowNumber, column, cause }));
 }
 
 export function throwIfProblems(problems: CsvProblem[]): void {

@@ -30,7 +30,7 @@ function parseRecords(
     try {
         return parse(content, {
             bom: true,
-            ltrim: true,
+            trim: true,
             record_delimiter: ["\r\n", "\n", "\r"],
             relax_column_count: true,
             relax_quotes: true,
@@ -94,9 +94,9 @@ function parseRow<Schema extends z.ZodObject>(
         };
     }
 
-    const textByColumn: Record<string, string> = {};
+    const textByColumn: Record<string, string | undefined> = {};
     for (const [index, column] of columns.entries()) {
-        if (column && cells[index]) textByColumn[column] = cells[index];
+        if (column) textByColumn[column] = cells[index] || undefined;
     }
     const result = rowSchema.safeParse(textByColumn);
     if (result.success) return { row: { ...result.data, rowNumber }, problems: [] };
@@ -111,7 +111,8 @@ function parseRow<Schema extends z.ZodObject>(
 
 /**
  * Reads a sheet into typed rows, or throws an error that lists every problem. `rowSchema` has a
- * camelCase key for each column, and receives an empty cell as undefined.
+ * camelCase key for each column, and receives an empty cell as undefined. A row has no key for a
+ * column that the sheet omits.
  */
 export function readCsv<Schema extends z.ZodObject>(
     content: Buffer,
