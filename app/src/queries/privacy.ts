@@ -4,10 +4,11 @@ import {
     listDisclosuresEndpoint,
     previewDeletionEndpoint,
     requestDeletionEndpoint,
+    type DeletionSummary,
 } from "@seedhi/core/api/privacy";
 import { useMutation } from "@tanstack/react-query";
 import { lightFormat } from "date-fns/lightFormat";
-import { useApiMutation, useApiQuery } from "./api";
+import { getQueryKey, useApiMutation, useApiQuery } from "./api";
 import { useRuntime } from "./runtime";
 
 const MIME_TYPES = { json: "application/json", txt: "text/plain" };
@@ -61,9 +62,20 @@ export function useDeletionPreview() {
     return useApiQuery(previewDeletionEndpoint, { staleTime: 0 });
 }
 
+/**
+ * Stores `preview` before it sends the request. The confirmation shows it if the response is lost,
+ * or if another call receives `locked` and ends the session first.
+ */
 export function useRequestDeletion() {
-    const { sessionStore } = useRuntime();
-    return useApiMutation(requestDeletionEndpoint, {
-        onSuccess: () => sessionStore.endSession("locked"),
+    const { api, queryClient, sessionStore } = useRuntime();
+    return useMutation({
+        async mutationFn(preview: DeletionSummary) {
+            sessionStore.setDeletionSummary(preview);
+            sessionStore.setDeletionSummary(await api.callEndpoint(requestDeletionEndpoint));
+            await sessionStore.endSession("locked");
+        },
+        // If the request took effect although it failed, this refetch receives `locked`.
+        onError: () =>
+            void queryClient.invalidateQueries({ queryKey: getQueryKey(previewDeletionEndpoint) }),
     });
 }

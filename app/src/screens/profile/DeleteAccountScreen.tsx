@@ -68,7 +68,7 @@ export default function DeleteAccountScreen() {
                 confirmLabel={t("deletion.confirm")}
                 cancelLabel={t("deletion.cancel")}
                 mutation={deletion}
-                onConfirm={deletion.mutate}
+                onConfirm={() => deletion.mutate(preview)}
             />
         </DetailPage>
     );
