@@ -18,9 +18,9 @@ export default function AccountCard() {
     return (
         <QueryView query={accountQuery}>
             {({ phone, profile }) => (
-                <GradientCard variant="navy" className="gap-4">
+                <GradientCard variant="blue" className="gap-4">
                     <View className="flex-row items-center gap-4">
-                        <View className="size-14 items-center justify-center rounded-full bg-brand-fill">
+                        <View className="size-14 items-center justify-center rounded-full bg-black/25">
                             <Icon icon={UserRound} tone="inverse" size={26} />
                         </View>
                         <View className="flex-1">

@@ -1,13 +1,24 @@
 import type { Disclosure } from "@seedhi/core/api/privacy";
 import type { Context } from "../../context";
+import { listLenderSharings } from "../applications/sharings";
 import { listBureauPulls } from "../score/pullLog";
 
 export async function listDisclosures(context: Context, userId: string): Promise<Disclosure[]> {
-    const pulls = await listBureauPulls(context, userId);
-    return pulls.map(({ bureau, trigger, requestedAt }) => ({
-        kind: "bureau_pull",
-        bureau,
-        isScheduled: trigger === "schedule",
-        disclosedAt: requestedAt.toISOString(),
-    }));
+    const sharings = (await listLenderSharings(context, userId)).map(
+        ({ lenderName, sharedFields, sharedAt }): Disclosure => ({
+            kind: "lender_share",
+            lenderName,
+            sharedFields,
+            disclosedAt: sharedAt,
+        }),
+    );
+    const pulls = (await listBureauPulls(context, userId)).map(
+        ({ bureau, trigger, requestedAt }): Disclosure => ({
+            kind: "bureau_pull",
+            bureau,
+            isScheduled: trigger === "schedule",
+            disclosedAt: requestedAt.toISOString(),
+        }),
+    );
+    return [...sharings, ...pulls].toSorted((a, b) => b.disclosedAt.localeCompare(a.disclosedAt));
 }

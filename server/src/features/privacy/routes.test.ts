@@ -9,6 +9,11 @@ import {
 } from "@seedhi/core/api/privacy";
 import { getAccountEndpoint } from "@seedhi/core/api/profile";
 import { DAY_MS, MINUTE_MS } from "@seedhi/core/rules/calendar";
+import { declareIncome } from "@seedhi/dev-server/testing/applicantFixtures";
+import {
+    addApplicationActions,
+    createPartnerCard,
+} from "@seedhi/dev-server/testing/applicationDriver";
 import { createUserWithFile } from "@seedhi/dev-server/testing/scoreDriver";
 import { startTestServer } from "@seedhi/dev-server/testing/testServer";
 import { describe, expect, test } from "vitest";
@@ -78,6 +83,20 @@ test("every bureau pull is a disclosure, newest first", async () => {
         { bureau: "experian", isScheduled: true },
         { bureau: "cibil", isScheduled: false },
         { bureau: "experian", isScheduled: false },
+    ]);
+});
+
+test("a sharing with a lender precedes the earlier bureau pulls", async () => {
+    const user = addApplicationActions(server.apiUrl, await createUserWithFile(server, "typical"));
+    server.clock.advanceTime(MINUTE_MS);
+    await declareIncome(user);
+    await user.submitApplication(await createPartnerCard(server, { id: "nilgiri-card" }));
+    await server.runQueuedJobs();
+
+    expect((await user.call(listDisclosuresEndpoint)).disclosures).toMatchObject([
+        { lenderName: "Nilgiri Bank", sharedFields: expect.arrayContaining(["pan"]) },
+        { bureau: "cibil" },
+        { bureau: "experian" },
     ]);
 });
 
