@@ -4,6 +4,12 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 
+const DISPUTABLE_CODES: Insight["code"][] = [
+    "disowned_account",
+    "overdue_above_balance",
+    "closed_with_balance",
+];
+
 function findSimulatedAction({
     code,
     payments,
@@ -15,7 +21,7 @@ function findSimulatedAction({
     return { action: "pay_down", amount: values.amount, accountKey: account?.key };
 }
 
-export interface InsightActionButtonProps {
+interface InsightActionButtonProps {
     insight: Insight;
     snapshotId: string;
     hasScore: boolean;
@@ -31,6 +37,15 @@ export default function InsightActionButton({
     const navigation = useAppNavigation();
     const initialAction = findSimulatedAction(insight);
 
+    if (DISPUTABLE_CODES.includes(insight.code)) {
+        return (
+            <Button
+                label={t("insights.openDisputes")}
+                variant="secondary"
+                onPress={() => navigation.navigate("Disputes")}
+            />
+        );
+    }
     if (!initialAction || !hasScore) return null;
     return (
         <Button

@@ -1,3 +1,4 @@
+import type { Insight } from "@seedhi/core/api/insights";
 import { describeInsight } from "@seedhi/core/locales/describeInsight";
 import { UTILISATION_THRESHOLD_PCT } from "@seedhi/core/rules/score/utilisation";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -8,18 +9,26 @@ import { Pressable, View } from "react-native";
 import AppText from "../../components/AppText";
 import Card from "../../components/Card";
 import Meter from "../../components/Meter";
-import InsightActionButton, { type InsightActionButtonProps } from "./InsightActionButton";
+import InsightActionButton from "./InsightActionButton";
 import InsightHeading from "./InsightHeading";
 import InsightRows from "./InsightRows";
 import InsightStep from "./InsightStep";
 import { getInsightTone } from "./insightTone";
+import ProjectedOffers from "./ProjectedOffers";
 
-interface InsightCardProps extends InsightActionButtonProps {
+interface InsightCardProps {
+    insight: Insight;
+    snapshotId: string;
+    score: number | null;
     isInitiallyExpanded: boolean;
 }
 
-export default function InsightCard({ isInitiallyExpanded, ...actionProps }: InsightCardProps) {
-    const { insight } = actionProps;
+export default function InsightCard({
+    insight,
+    snapshotId,
+    score,
+    isInitiallyExpanded,
+}: InsightCardProps) {
     const { i18n } = useTranslation();
     const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
     const { evidence, evidenceRows } = describeInsight(i18n, insight);
@@ -54,7 +63,18 @@ export default function InsightCard({ isInitiallyExpanded, ...actionProps }: Ins
                         <InsightRows rows={evidenceRows} />
                     </View>
                     <InsightStep insight={insight} />
-                    <InsightActionButton {...actionProps} />
+                    {score !== null && insight.estimate && (
+                        <ProjectedOffers
+                            snapshotId={snapshotId}
+                            projectedLow={score + insight.estimate.low}
+                            projectedHigh={score + insight.estimate.high}
+                        />
+                    )}
+                    <InsightActionButton
+                        insight={insight}
+                        snapshotId={snapshotId}
+                        hasScore={score !== null}
+                    />
                 </>
             )}
         </Card>

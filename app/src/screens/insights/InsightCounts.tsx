@@ -28,7 +28,7 @@ export default function InsightCounts({ insights }: InsightCountsProps) {
                     <View
                         key={group.name}
                         accessible
-                        className={`flex-1 items-center rounded-2xl px-1 py-2.5 ${TINT_CLASSES[tone]}`}
+                        className={`flex-1 items-center rounded-2xl px-1 py-2.5 ${count > 0 ? TINT_CLASSES[tone] : "bg-card shadow-row"}`}
                     >
                         <AppText variant="title" weight="figure" tone={tone}>
                             {count}

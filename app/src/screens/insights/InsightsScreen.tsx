@@ -28,7 +28,6 @@ export default function InsightsScreen({ route, navigation }: ScreenProps<"Insig
     if (!query.data) return <PendingPage title={t("insights.title")} query={query} />;
 
     const { bureau, reportDate, insights, position } = query.data;
-    const { score } = position;
     const priorities = insights.filter(isPriorityInsight);
     const strengths = insights.filter(({ isStrength }) => isStrength);
     const notes = insights.filter((insight) => !insight.isStrength && !isPriorityInsight(insight));
@@ -41,7 +40,7 @@ export default function InsightsScreen({ route, navigation }: ScreenProps<"Insig
                 key={insight.id}
                 insight={insight}
                 snapshotId={snapshotId}
-                hasScore={score !== null}
+                score={position.score}
                 isInitiallyExpanded={isPriorityInsight(insight) && index < EXPANDED_INSIGHT_COUNT}
             />
         );

@@ -1,9 +1,11 @@
 import type { ReportChange } from "@seedhi/core/api/changes";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
 import DetailPage from "../../../components/DetailPage";
 import EmptyState from "../../../components/EmptyState";
+import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import PendingPage from "../../../components/PendingPage";
 import type { ScreenProps } from "../../../navigation/types";
@@ -47,6 +49,9 @@ export default function ChangesScreen({ route, navigation }: ScreenProps<"Change
     const effects: ReportChange["effect"][] = hasRisen
         ? ["helps", "hurts", "neutral"]
         : ["hurts", "helps", "neutral"];
+    const newEntry = changes.find(
+        ({ code }) => code === "account_opened" || code === "enquiry_added",
+    );
 
     return (
         <DetailPage title={t("changes.title")} dock={dock}>
@@ -67,6 +72,19 @@ export default function ChangesScreen({ route, navigation }: ScreenProps<"Change
                     changes={changes.filter((change) => change.effect === effect)}
                 />
             ))}
+            {newEntry && (
+                <ListRow
+                    icon={ShieldAlert}
+                    title={t("changes.unrecognizedTitle")}
+                    subtitle={t("changes.unrecognizedMessage")}
+                    onPress={() =>
+                        navigation.navigate("ReportEntries", {
+                            bureau,
+                            section: newEntry.account ? "accounts" : "enquiries",
+                        })
+                    }
+                />
+            )}
             <Footnote text={t("changes.footnote")} />
         </DetailPage>
     );

@@ -10,6 +10,7 @@ import type { Paise } from "@seedhi/core/rules/money";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
@@ -20,7 +21,7 @@ import FormField from "../../../components/FormField";
 import Notice from "../../../components/Notice";
 import { useSavePlan } from "../../../queries/insights";
 import { useSchemaForm } from "../../../utils/useSchemaForm";
-import { formatAmountText } from "../amountText";
+import { formatTypedAmount } from "../../../utils/formatTypedAmount";
 import Footnote from "../Footnote";
 import ExcludedDebts from "./ExcludedDebts";
 import PlanFigures from "./PlanFigures";
@@ -42,7 +43,7 @@ export default function PlanForm({ snapshotId, position, savedBudget, onSaved }:
     const mutation = useSavePlan();
     const { control, setValue, submitForm } = useSchemaForm(
         planBudgetSchema,
-        { monthlyBudget: savedBudget ? formatAmountText(savedBudget) : "" },
+        { monthlyBudget: savedBudget ? formatTypedAmount(savedBudget) : "" },
         (values) => mutation.mutate({ body: { ...values, snapshotId } }, { onSuccess: onSaved }),
     );
     const budget = planBudgetSchema.safeParse(useWatch({ control })).data?.monthlyBudget;
@@ -73,23 +74,26 @@ export default function PlanForm({ snapshotId, position, savedBudget, onSaved }:
                     isAmount
                     isLarge
                 />
-                <ChipRow>
-                    {SUGGESTED_MONTH_COUNTS.map((count) => {
-                        const amount = calculateMonthlyBudget(totalAmount, count);
-                        return (
-                            <Chip
-                                key={count}
-                                label={t("figures.months", { count })}
-                                isSelected={amount === budget}
-                                onPress={() =>
-                                    setValue("monthlyBudget", formatAmountText(amount), {
-                                        shouldValidate: true,
-                                    })
-                                }
-                            />
-                        );
-                    })}
-                </ChipRow>
+                <View role="radiogroup" aria-label={t("finishIn")} className="mt-2">
+                    <AppText variant="label">{t("finishIn")}</AppText>
+                    <ChipRow>
+                        {SUGGESTED_MONTH_COUNTS.map((count) => {
+                            const amount = calculateMonthlyBudget(totalAmount, count);
+                            return (
+                                <Chip
+                                    key={count}
+                                    label={t("figures.months", { count })}
+                                    isSelected={amount === budget}
+                                    onPress={() =>
+                                        setValue("monthlyBudget", formatTypedAmount(amount), {
+                                            shouldValidate: true,
+                                        })
+                                    }
+                                />
+                            );
+                        })}
+                    </ChipRow>
+                </View>
                 <View className="border-t border-line pt-4">
                     <PlanFigures schedule={schedule} hasBudget={budget !== undefined} />
                 </View>

@@ -27,7 +27,7 @@ export default function ActionChips({ selectedNames, onChange }: ActionChipsProp
     }
 
     return (
-        <View className="-my-2">
+        <View className="-my-1">
             <ChipRow>
                 {ACTION_NAMES.map((name) => (
                     <Chip

@@ -10,7 +10,7 @@ import {
 import { applyActions } from "@seedhi/core/rules/insights/simulate";
 import { formatRupees } from "@seedhi/core/rules/money";
 import { useTranslation } from "react-i18next";
-import { formatAmountText } from "../amountText";
+import { formatTypedAmount } from "../../../utils/formatTypedAmount";
 import InsightRows from "../InsightRows";
 import AmountInput from "./AmountInput";
 import CardChips from "./CardChips";
@@ -80,7 +80,7 @@ export default function PayDownInputs({
                 accountKey={accountKey}
                 selectedAmount={amount}
                 onSelect={(targetAmount) =>
-                    onChange({ paymentText: formatAmountText(targetAmount) })
+                    onChange({ paymentText: formatTypedAmount(targetAmount) })
                 }
             />
             <CardChips

@@ -16,6 +16,7 @@ import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
 import Footnote from "../Footnote";
+import ProjectedOffers from "../ProjectedOffers";
 import ActionCard from "./ActionCard";
 import ActionChips from "./ActionChips";
 import AmountInput from "./AmountInput";
@@ -99,7 +100,14 @@ export default function SimulatorForm({ snapshotId, position, initialAction }: S
             />
             {draft.selectedNames.length === 0 && <Notice message={t("chooseAction")} />}
             {draft.selectedNames.map(renderActionCard)}
-            {listPlanSteps(position).length > 0 && (
+            {projection && (
+                <ProjectedOffers
+                    snapshotId={snapshotId}
+                    projectedLow={projection.projectedLow}
+                    projectedHigh={projection.projectedHigh}
+                />
+            )}
+            {draft.selectedNames.includes("pay_down") && listPlanSteps(position).length > 0 && (
                 <ListRow
                     icon={ListChecks}
                     title={t("planTitle")}

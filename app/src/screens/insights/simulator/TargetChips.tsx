@@ -12,7 +12,7 @@ import AppText from "../../../components/AppText";
 import Chip from "../../../components/Chip";
 import ChipRow from "../../../components/ChipRow";
 
-const TARGET_PERCENTS = [20, 10, 0];
+const TARGET_PERCENTS = [20, 10];
 
 interface TargetChipsProps {
     cards: PositionCard[];

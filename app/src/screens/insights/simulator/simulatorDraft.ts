@@ -4,7 +4,7 @@ import type { PositionCard } from "@seedhi/core/api/insights";
 import type { ActionName, SimulatedAction } from "@seedhi/core/api/simulations";
 import { listPayableCards, sumBalances } from "@seedhi/core/rules/insights/payDown";
 import { findRefusal } from "@seedhi/core/rules/insights/simulate";
-import { formatAmountText } from "../amountText";
+import { formatTypedAmount } from "../../../utils/formatTypedAmount";
 
 /** What the user has selected and typed so far. */
 export interface SimulatorDraft {
@@ -29,7 +29,7 @@ export function createDraft(
     const defaultNames: ActionName[] = sumBalances(listPayableCards(cards)) > 0 ? ["pay_down"] : [];
     return {
         selectedNames: initialAction ? [initialAction.action] : defaultNames,
-        paymentText: payDown ? formatAmountText(payDown.amount) : "",
+        paymentText: payDown ? formatTypedAmount(payDown.amount) : "",
         accountKey: payDown?.accountKey,
         loanText: "",
     };
