@@ -21,6 +21,7 @@ export const chargeSchema = z.object({
     /** Null unless the charge is open and the partner has answered. */
     checkoutUrl: z.string().nullable(),
     createdAt: instantSchema,
+    updatedAt: instantSchema,
 });
 export type Charge = z.output<typeof chargeSchema>;
 export type ChargeStatus = Charge["status"];

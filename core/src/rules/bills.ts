@@ -1,4 +1,5 @@
 import type { Biller, BillerField } from "../api/bills";
+import { ApiError } from "../api/errors";
 import { parseMobile } from "./input/identity";
 import { acceptInput, rejectInput, type ParseResult } from "./input/parseResult";
 import { normalizeInput } from "./input/text";
@@ -6,7 +7,7 @@ import type { Paise } from "./money";
 
 const MAX_FIELD_LENGTH = 64;
 
-export type AmountRange = Pick<Biller, "minAmount" | "maxAmount">;
+type AmountRange = Pick<Biller, "minAmount" | "maxAmount">;
 
 function normalizeFieldValue(type: BillerField["type"], text: string): ParseResult<string> {
     const normalized = normalizeInput(text);
@@ -50,8 +51,13 @@ export function getPayableRange(
     };
 }
 
-export function isAmountInRange(amount: Paise, { minAmount, maxAmount }: AmountRange): boolean {
-    return amount >= minAmount && amount <= maxAmount;
+/** Returns the error with which a payment of `amount` is rejected, or null if it is in range. */
+export function findBillAmountError(
+    { minAmount, maxAmount }: AmountRange,
+    amount: Paise,
+): ApiError | null {
+    if (amount >= minAmount && amount <= maxAmount) return null;
+    return new ApiError("bill_amount_out_of_range", { values: { minAmount, maxAmount } });
 }
 
 /** Returns lowercase words of letters and digits only. */

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { BillPayment, BillPaymentRequest } from "@seedhi/core/api/bills";
 import { ApiError, createFieldError } from "@seedhi/core/api/errors";
-import { isAmountInRange } from "@seedhi/core/rules/bills";
+import { findBillAmountError } from "@seedhi/core/rules/bills";
 import { addMilliseconds, DAY_MS } from "@seedhi/core/rules/calendar";
 import type { Paise } from "@seedhi/core/rules/money";
 import { calculatePointsValue } from "@seedhi/core/rules/rewards";
@@ -29,12 +29,9 @@ function resolveAmount(quote: QuoteDetails, request: BillPaymentRequest): Paise 
     const amount = request.amount ?? plan?.amount ?? quote.bill?.amount;
     if (amount === undefined) throw createFieldError("amount", "required");
 
-    const range = {
-        minAmount: plan?.amount ?? quote.minAmount,
-        maxAmount: plan?.amount ?? quote.maxAmount,
-    };
-    if (!isAmountInRange(amount, range))
-        throw new ApiError("bill_amount_out_of_range", { values: range });
+    const range = plan ? { minAmount: plan.amount, maxAmount: plan.amount } : quote;
+    const amountError = findBillAmountError(range, amount);
+    if (amountError) throw amountError;
     return amount;
 }
 

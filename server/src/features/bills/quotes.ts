@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Biller, BillFetchResult, BillQuote } from "@seedhi/core/api/bills";
 import { ApiError, createFieldError } from "@seedhi/core/api/errors";
-import { getPayableRange, isAmountInRange, parseBillerField } from "@seedhi/core/rules/bills";
+import { findBillAmountError, getPayableRange, parseBillerField } from "@seedhi/core/rules/bills";
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from "@seedhi/core/rules/calendar";
 import { MIN_CHARGE_AMOUNT } from "@seedhi/core/rules/rewards";
 import { and, eq, gt, lte } from "drizzle-orm";
@@ -48,7 +48,7 @@ async function fetchTerms(
     if (biller.amountRule === "plan") {
         const reply = await network.fetchPlans(account);
         if (reply.outcome !== "plans") return reply.outcome;
-        const plans = reply.plans.filter(({ amount }) => isAmountInRange(amount, range));
+        const plans = reply.plans.filter(({ amount }) => !findBillAmountError(range, amount));
         return plans.length === 0 ? "biller_unavailable" : { bill: null, plans, ...range };
     }
     if (!biller.fetchSupported) return { bill: null, plans: [], ...range };

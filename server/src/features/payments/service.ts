@@ -64,6 +64,7 @@ export function describeCharge(row: ChargeRow): Charge {
         failureReason: row.failureReason,
         checkoutUrl: isChargeOpen(row) ? row.checkoutUrl : null,
         createdAt: row.createdAt.toISOString(),
+        updatedAt: row.updatedAt.toISOString(),
     };
 }
 
