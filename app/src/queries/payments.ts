@@ -17,11 +17,11 @@ export function useIsUnavailable(feature: "payments" | "bills" | "invest"): bool
     );
 }
 
-/** A `refetchInterval`: a twentieth of the newest charge's age, between a second and a minute. */
+/** A `refetchInterval`: a twentieth of the time since the last change, from 1 to 60 seconds. */
 export function getChargePollInterval(unsettledCharges: Charge[]): number | false {
     if (unsettledCharges.length === 0) return false;
     const ageMs =
-        Date.now() - Math.max(...unsettledCharges.map(({ createdAt }) => Date.parse(createdAt)));
+        Date.now() - Math.max(...unsettledCharges.map(({ updatedAt }) => Date.parse(updatedAt)));
     return Math.min(Math.max(Math.floor(ageMs / 20 / SECOND_MS), 1) * SECOND_MS, MINUTE_MS);
 }
 

@@ -13,6 +13,7 @@ export const fixedPendingCharge = {
     failureReason: null,
     checkoutUrl: "https://payments.example/checkout/701",
     createdAt: "2027-01-08T04:30:00.000Z",
+    updatedAt: "2027-01-08T04:30:00.000Z",
 } satisfies Charge;
 
 export const fixedPaidCharge: Charge = { ...fixedPendingCharge, status: "paid", checkoutUrl: null };

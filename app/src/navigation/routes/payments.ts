@@ -1,5 +1,10 @@
+import MoneyScreen from "../../screens/money/MoneyScreen";
+import RewardsScreen from "../../screens/rewards/RewardsScreen";
 import type { ScreenMap } from "../types";
 
-export type PaymentsRoutes = Record<never, undefined>;
+export type PaymentsRoutes = { Money: undefined; Rewards: undefined };
 
-export const paymentsScreens: ScreenMap<PaymentsRoutes> = {};
+export const paymentsScreens: ScreenMap<PaymentsRoutes> = {
+    Money: MoneyScreen,
+    Rewards: RewardsScreen,
+};

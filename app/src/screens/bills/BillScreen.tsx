@@ -1,0 +1,28 @@
+import type { BillPayment } from "@seedhi/core/api/bills";
+import { useTranslation } from "react-i18next";
+import PendingPage from "../../components/PendingPage";
+import type { ScreenProps } from "../../navigation/types";
+import { useBiller } from "../../queries/bills";
+import { useCheckout } from "../../queries/payments";
+import BillForm from "./BillForm";
+
+export default function BillScreen({ route, navigation }: ScreenProps<"Bill">) {
+    const { t } = useTranslation("bills");
+    const { billerId, fieldValues = [] } = route.params;
+    const billerQuery = useBiller(billerId);
+    const checkout = useCheckout();
+
+    function openReceiptAndCheckout(payment: BillPayment): void {
+        navigation.replace("Receipt", { paymentId: payment.id });
+        checkout.mutate(payment.charge);
+    }
+
+    if (!billerQuery.data) return <PendingPage title={t("title")} query={billerQuery} />;
+    return (
+        <BillForm
+            biller={billerQuery.data}
+            initialValues={fieldValues}
+            onPaymentStarted={openReceiptAndCheckout}
+        />
+    );
+}
