@@ -20,6 +20,7 @@ export default function BillScreen({ route, navigation }: ScreenProps<"Bill">) {
     if (!billerQuery.data) return <PendingPage title={t("title")} query={billerQuery} />;
     return (
         <BillForm
+            key={JSON.stringify(route.params)}
             biller={billerQuery.data}
             initialValues={fieldValues}
             onPaymentStarted={openReceiptAndCheckout}

@@ -1,8 +1,9 @@
 import { createFieldError, type ApiError } from "@seedhi/core/api/errors";
 import { parseAmount } from "@seedhi/core/rules/input/amount";
-import { formatRupees, type Paise } from "@seedhi/core/rules/money";
+import type { Paise } from "@seedhi/core/rules/money";
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { formatTypedAmount } from "../../utils/formatTypedAmount";
 import { useErrorMessage } from "../../utils/useErrorMessage";
 
 /** An amount that a screen previews as it is typed. Its error shows after a blur or a submission. */
@@ -11,7 +12,7 @@ export function useAmountInput(
     findError: (amount: Paise) => ApiError | null,
 ) {
     const [text, setText] = useState(
-        initialAmount === undefined ? "" : formatRupees(initialAmount).replace("₹", ""),
+        initialAmount === undefined ? "" : formatTypedAmount(initialAmount),
     );
     const [isErrorShown, setIsErrorShown] = useState(false);
 

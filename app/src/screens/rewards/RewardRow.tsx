@@ -6,9 +6,8 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import ListRow from "../../components/ListRow";
 import { useAppNavigation } from "../../utils/useAppNavigation";
-import { KIND_ICONS } from "../invest/kindIcons";
 
-const KIND_ICONS = { earn: Gift, redeem: ReceiptIndianRupee, reversal: Undo2 };
+const ENTRY_ICONS = { earn: Gift, redeem: ReceiptIndianRupee, reversal: Undo2 };
 
 interface RewardRowProps {
     entry: RewardEntry;
@@ -23,7 +22,7 @@ export default function RewardRow({
     return (
         <ListRow
             isBare
-            icon={KIND_ICONS[kind]}
+            icon={ENTRY_ICONS[kind]}
             iconTone={isCredit ? "positive" : "warning"}
             title={billerName}
             subtitle={t(kind === "reversal" && isCredit ? "kinds.returned" : `kinds.${kind}`)}
