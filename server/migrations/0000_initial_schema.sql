@@ -89,6 +89,45 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_access_token_hash_unique" UNIQUE("access_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "bill_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bill_payments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"biller_id" text NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"encrypted_details" "bytea",
+	"bill_digest" text,
+	"amount" bigint NOT NULL,
+	"redeemed_points" integer NOT NULL,
+	"earned_points" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"biller_ref" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"next_poll_at" timestamp with time zone,
+	CONSTRAINT "bill_payments_chargeId_unique" UNIQUE("charge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bill_quotes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"biller_id" text NOT NULL,
+	"encrypted_details" "bytea" NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "billers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"region" text,
+	"fields" jsonb NOT NULL,
+	"fetch_supported" boolean NOT NULL,
+	"amount_rule" text NOT NULL,
+	"min_amount" bigint NOT NULL,
+	"max_amount" bigint NOT NULL,
+	"is_active" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_catalogue_revisions" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "card_catalogue_revisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"saved_at" timestamp with time zone NOT NULL
@@ -147,6 +186,35 @@ CREATE TABLE "simulations" (
 	"projected_low" integer NOT NULL,
 	"projected_high" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "instrument_approvals" (
+	"instrument_id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"approved_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "instrument_approvals_instrument_id_revision_pk" PRIMARY KEY("instrument_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "instruments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"terms" jsonb NOT NULL,
+	"is_active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "investment_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"instrument" jsonb NOT NULL,
+	"principal" bigint NOT NULL,
+	"status" text NOT NULL,
+	"start_date" date,
+	"partner_ref" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"next_poll_at" timestamp with time zone,
+	CONSTRAINT "investment_orders_chargeId_unique" UNIQUE("charge_id")
 );
 --> statement-breakpoint
 CREATE TABLE "lenders" (
@@ -235,6 +303,18 @@ CREATE TABLE "users" (
 	"last_active_at" timestamp with time zone NOT NULL,
 	"deletion_requested_at" timestamp with time zone,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "reward_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reward_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"biller_name" text NOT NULL,
+	"kind" text NOT NULL,
+	"points" integer NOT NULL,
+	"balance_after" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "bureau_pulls" (
@@ -341,6 +421,11 @@ ALTER TABLE "assistance_messages" ADD CONSTRAINT "assistance_messages_user_id_us
 ALTER TABLE "assistance_messages" ADD CONSTRAINT "assistance_messages_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_biller_id_billers_id_fk" FOREIGN KEY ("biller_id") REFERENCES "public"."billers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_quotes" ADD CONSTRAINT "bill_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_quotes" ADD CONSTRAINT "bill_quotes_biller_id_billers_id_fk" FOREIGN KEY ("biller_id") REFERENCES "public"."billers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -350,6 +435,10 @@ ALTER TABLE "payment_plans" ADD CONSTRAINT "payment_plans_user_id_users_id_fk" F
 ALTER TABLE "payment_plans" ADD CONSTRAINT "payment_plans_initial_snapshot_id_score_snapshots_id_fk" FOREIGN KEY ("initial_snapshot_id") REFERENCES "public"."score_snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "simulations" ADD CONSTRAINT "simulations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "simulations" ADD CONSTRAINT "simulations_snapshot_id_score_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."score_snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "instrument_approvals" ADD CONSTRAINT "instrument_approvals_instrument_id_instruments_id_fk" FOREIGN KEY ("instrument_id") REFERENCES "public"."instruments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "instrument_approvals" ADD CONSTRAINT "instrument_approvals_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "investment_orders" ADD CONSTRAINT "investment_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "investment_orders" ADD CONSTRAINT "investment_orders_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_policies" ADD CONSTRAINT "product_policies_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_lender_id_lenders_id_fk" FOREIGN KEY ("lender_id") REFERENCES "public"."lenders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_cards" ADD CONSTRAINT "rate_cards_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -358,6 +447,7 @@ ALTER TABLE "firm_offers" ADD CONSTRAINT "firm_offers_product_id_products_id_fk"
 ALTER TABLE "income_declarations" ADD CONSTRAINT "income_declarations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_deletions" ADD CONSTRAINT "account_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_pulls" ADD CONSTRAINT "bureau_pulls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bureau_states" ADD CONSTRAINT "bureau_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_snapshots" ADD CONSTRAINT "score_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +467,11 @@ CREATE INDEX "assistance_messages_user_id_index" ON "assistance_messages" USING 
 CREATE INDEX "assistance_messages_waiting_index" ON "assistance_messages" USING btree ("sent_at") WHERE "assistance_messages"."is_awaiting_reply";--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bill_payments_user_id_sequence_index" ON "bill_payments" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "bill_payments_bill_digest_index" ON "bill_payments" USING btree ("bill_digest");--> statement-breakpoint
+CREATE INDEX "bill_payments_next_poll_at_index" ON "bill_payments" USING btree ("next_poll_at") WHERE "bill_payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "bill_quotes_user_id_index" ON "bill_quotes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "billers_category_name_index" ON "billers" USING btree ("category","name");--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
@@ -384,10 +479,14 @@ CREATE INDEX "insight_records_user_id_index" ON "insight_records" USING btree ("
 CREATE INDEX "payment_plans_initial_snapshot_id_index" ON "payment_plans" USING btree ("initial_snapshot_id");--> statement-breakpoint
 CREATE INDEX "simulations_user_id_created_at_index" ON "simulations" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "simulations_snapshot_id_index" ON "simulations" USING btree ("snapshot_id");--> statement-breakpoint
+CREATE INDEX "investment_orders_user_id_index" ON "investment_orders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "investment_orders_next_poll_at_index" ON "investment_orders" USING btree ("next_poll_at") WHERE "investment_orders"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category");--> statement-breakpoint
 CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_next_poll_at_index" ON "charges" USING btree ("next_poll_at") WHERE "charges"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "account_deletions_next_purge_at_index" ON "account_deletions" USING btree ("next_purge_at");--> statement-breakpoint
+CREATE INDEX "reward_entries_user_id_sequence_index" ON "reward_entries" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "reward_entries_once_per_payment" ON "reward_entries" USING btree ("payment_id","kind",(points > 0));--> statement-breakpoint
 CREATE INDEX "bureau_pulls_user_id_requested_at_index" ON "bureau_pulls" USING btree ("user_id","requested_at");--> statement-breakpoint
 CREATE INDEX "bureau_states_bureau_scheduled_at_index" ON "bureau_states" USING btree ("bureau","scheduled_at");--> statement-breakpoint
 CREATE INDEX "score_snapshots_user_id_bureau_fetched_at_index" ON "score_snapshots" USING btree ("user_id","bureau","fetched_at");--> statement-breakpoint

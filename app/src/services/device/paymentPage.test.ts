@@ -1,14 +1,13 @@
 import { AppState, Linking, Platform } from "react-native";
-import { devicePaymentPage } from "./paymentPage";
 
 const CHECKOUT_URL = "https://payments.example/checkout/1";
 
 // Only the native module is replaced, so the library's own handling of each platform runs.
-jest.mock("expo-modules-core", () => {
-    const nativeModule = { openBrowserAsync: jest.fn(), openAuthSessionAsync: jest.fn() };
-    return { ...jest.requireActual("expo-modules-core"), requireNativeModule: () => nativeModule };
-});
-const nativeBrowser = jest.requireMock("expo-modules-core").requireNativeModule("ExpoWebBrowser");
+const nativeBrowser = { openBrowserAsync: jest.fn(), openAuthSessionAsync: jest.fn() };
+jest.spyOn(jest.requireMock("expo-modules-core"), "requireNativeModule").mockReturnValueOnce(
+    nativeBrowser,
+);
+const { devicePaymentPage } = jest.requireActual("./paymentPage");
 
 if (Platform.OS === "ios") {
     test("the page opens in an ephemeral session that ends at the app's scheme", async () => {
