@@ -9,9 +9,7 @@ export const assistanceErrorStatuses = {
     thread_changed: 409,
 } as const;
 
-export const MAX_MESSAGE_LENGTH = 2000;
-
-const messageField = defineTextField(MAX_MESSAGE_LENGTH);
+const messageField = defineTextField(2000);
 
 const messageSchema = z.object({
     id: z.uuid(),

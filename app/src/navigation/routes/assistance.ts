@@ -1,5 +1,6 @@
+import AssistanceScreen from "../../screens/assistance/AssistanceScreen";
 import type { ScreenMap } from "../types";
 
-export type AssistanceRoutes = Record<never, undefined>;
+export type AssistanceRoutes = { Assistance: { applicationId: string } };
 
-export const assistanceScreens: ScreenMap<AssistanceRoutes> = {};
+export const assistanceScreens: ScreenMap<AssistanceRoutes> = { Assistance: AssistanceScreen };
