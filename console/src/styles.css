@@ -1,4 +1,5 @@
 @import "./theme.css";
+@import "./assistance/assistance.css";
 
 * {
     box-sizing: border-box;
@@ -25,6 +26,11 @@ h2 {
 
 h3 {
     font-size: 16px;
+}
+
+small {
+    font-size: 12px;
+    color: var(--muted);
 }
 
 a {
@@ -76,6 +82,10 @@ textarea {
     &[aria-invalid="true"] {
         border-color: var(--negative);
     }
+}
+
+textarea {
+    resize: vertical;
 }
 
 table {
@@ -159,6 +169,14 @@ tbody tr {
     max-width: 1440px;
     margin: 0 auto;
     padding: 24px;
+}
+
+.split {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 12px;
+    overflow-wrap: anywhere;
 }
 
 .card {

@@ -40,15 +40,15 @@ export function registerDocumentRoutes(router: Router, context: Context): void {
         { parseAs: "buffer" },
         (_request, body, done) => done(null, body),
     );
-    router.server.addHook("onRoute", (route) => {
-        const { method, path } = uploadDocumentEndpoint;
-        if (route.method === method && route.url === path) route.bodyLimit = MAX_DOCUMENT_BYTES;
-    });
 
-    router.addRoute(uploadDocumentEndpoint, async ({ userId, params: { id, type }, request }) => {
-        await saveDocument(context, { userId, applicationId: id, type }, readUpload(request));
-        return getApplication(context, userId, id);
-    });
+    router.addRoute(
+        uploadDocumentEndpoint,
+        async ({ userId, params: { id, type }, request }) => {
+            await saveDocument(context, { userId, applicationId: id, type }, readUpload(request));
+            return getApplication(context, userId, id);
+        },
+        { bodyLimit: MAX_DOCUMENT_BYTES },
+    );
     router.addRoute(getDocumentEndpoint, async ({ userId, params: { id, type } }) => {
         const { content, ...document } = await readDocument(context, {
             userId,

@@ -1,4 +1,5 @@
 import { formatRupees } from "@seedhi/core/rules/money";
+import { FIXED_RATE_LOAN_ID } from "../../seed/loans";
 import { testLogins } from "../../testLogins";
 import { CONTROL_PATH, offerCommandSchema, statusCommandSchema } from "./control";
 import type { LenderRecord } from "./records";
@@ -54,7 +55,7 @@ export default function ControlPage({ records }: ControlPageProps) {
     const sampleOffer = offerCommandSchema.parse({
         ...testLogins.typical,
         lenderId: "nilgiri-bank",
-        productId: "nilgiri-bank-personal",
+        productId: FIXED_RATE_LOAN_ID,
     });
     return (
         <>
