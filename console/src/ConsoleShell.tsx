@@ -3,9 +3,13 @@ import { useApiMutation } from "./api";
 import AssistancePage from "./assistance/AssistancePage";
 import Brand from "./components/Brand";
 import ErrorNotice from "./components/ErrorNotice";
+import InstrumentReviewPage from "./instruments/InstrumentReviewPage";
 import { useHashPath } from "./useHashPath";
 
-const PAGES = [{ path: "assistance", title: "Assistance", Component: AssistancePage }] as const;
+const PAGES = [
+    { path: "assistance", title: "Assistance", Component: AssistancePage },
+    { path: "instruments", title: "Instruments", Component: InstrumentReviewPage },
+] as const;
 
 interface ConsoleShellProps {
     member: StaffMember;
