@@ -8,7 +8,7 @@ import {
 } from "@seedhi/core/api/cards";
 import { MINUTE_MS } from "@seedhi/core/rules/calendar";
 import { DEFAULT_SPEND_PROFILE } from "@seedhi/core/rules/cards/presets";
-import { useQueries } from "@tanstack/react-query";
+import { useMutation, useQueries } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { getQueryKey, useApiQuery } from "./api";
 import { useRuntime } from "./runtime";
@@ -72,4 +72,9 @@ export function useCards(cardIds: string[]) {
 
 export function useMerchants() {
     return useApiQuery(listMerchantsEndpoint, { staleTime: CATALOGUE_STALE_MS });
+}
+
+export function useOpenIssuerPage() {
+    const { services } = useRuntime();
+    return useMutation({ mutationFn: (url: string) => services.openWebPage(url) });
 }

@@ -1,4 +1,3 @@
-import { hash } from "node:crypto";
 import type { Criteria } from "@seedhi/core/rules/eligibility/criteria";
 import { convertRupeesToPaise } from "@seedhi/core/rules/money";
 import { saveCards } from "@seedhi/server/features/cards/store";
@@ -7,6 +6,7 @@ import { buildCard, buildTerms } from "../testing/cardFixtures";
 import type { CardTemplate, CardTier, PickOption } from "./cardTemplate";
 import { everydayCardTemplates } from "./everydayCardTemplates";
 import { devLenders } from "./lenders";
+import { createOptionPicker } from "./optionPicker";
 import type { SeedStep } from "./seedStep";
 import { travelCardTemplates } from "./travelCardTemplates";
 
@@ -19,12 +19,6 @@ const TIER_THRESHOLDS = {
     premium: { score: 730, yearlyIncome: 9_60_000 },
     super_premium: { score: 750, yearlyIncome: 24_00_000 },
 };
-
-function createOptionPicker(seed: string): PickOption {
-    const bytes = hash("sha256", seed, "buffer");
-    let byteIndex = 0;
-    return (...options) => options[bytes.readUInt8(byteIndex++) % options.length] ?? options[0];
-}
 
 function buildCriteria(tier: CardTier, pickOption: PickOption): Partial<Criteria> {
     if (tier === "secured") return { minAge: 18, maxAge: 75 };

@@ -1,4 +1,6 @@
 import { amountField, defineTextField } from "@seedhi/core/api/fields";
+import { catalogueIdSchema } from "@seedhi/core/api/lenders";
+import { collapseWhitespace } from "@seedhi/core/rules/input/text";
 import * as z from "zod";
 
 const MAX_LIST_LENGTH = 200;
@@ -23,7 +25,13 @@ export const limitField = z.union(
     [quantityField, z.literal("unlimited")],
     'expected a number or "unlimited"',
 );
-export const nameField = defineTextField(200);
+export const nameField = defineTextField(200).transform(collapseWhitespace);
+export const idField = z
+    .string()
+    .refine(
+        (id) => catalogueIdSchema.safeParse(id).success,
+        "expected up to 100 lower-case letters, digits and hyphens",
+    );
 export const proseField = defineTextField(5000);
 export const dateField = z.iso.date("expected a date as YYYY-MM-DD");
 export const webUrlField = z.url({ protocol: /^https?$/, normalize: true }).max(2000);

@@ -1,12 +1,12 @@
 import { cardNetworkSchema, cardStatusSchema } from "@seedhi/core/api/cards";
 import { spendCategorySchema } from "@seedhi/core/api/cardSpend";
-import { catalogueIdSchema } from "@seedhi/core/api/lenders";
 import * as z from "zod";
 import {
     cycleField,
     dateField,
     defineListField,
     defineOptionalListField,
+    idField,
     limitField,
     nameField,
     percentField,
@@ -178,9 +178,9 @@ const ageField = z.int().min(18).max(100).nullish();
 
 /** A card file of the credit_cards_india data set. Fees, thresholds and values decode to paise. */
 export const sourceCardSchema = z.object({
-    id: catalogueIdSchema,
+    id: idField,
     name: nameField,
-    issuer: catalogueIdSchema,
+    issuer: idField,
     network: cardNetworkSchema,
     status: cardStatusSchema,
     card_type: z.enum(["credit", "charge", "secured"]).optional(),
@@ -203,7 +203,7 @@ export const sourceCardSchema = z.object({
 export type SourceCard = z.output<typeof sourceCardSchema>;
 
 export const sourceIssuerSchema = z.object({
-    id: catalogueIdSchema,
+    id: idField,
     name: nameField,
     type: nameField.default("bank"),
 });

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import AppText from "../../../components/AppText";
+import ChipRow from "../../../components/ChipRow";
+
+interface FilterGroupProps {
+    label: string;
+    children: ReactNode;
+}
+
+export default function FilterGroup({ label, children }: FilterGroupProps) {
+    return (
+        <View role="group" aria-label={label}>
+            <AppText variant="label" tone="muted">
+                {label}
+            </AppText>
+            <ChipRow>{children}</ChipRow>
+        </View>
+    );
+}
