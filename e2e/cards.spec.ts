@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { seededCards } from "@seedhi/dev-server/seed/cards";
-import { declareIncome } from "@seedhi/dev-server/testing/lenderFixtures";
+import { declareIncome } from "@seedhi/dev-server/testing/applicantFixtures";
 import { apiUrl } from "./support/addresses";
 import {
     completeOnboarding,
@@ -15,6 +15,14 @@ import {
 } from "./support/app";
 import { checkScreen } from "./support/checkScreen";
 import { generateIdentity } from "./support/identity";
+
+const CATALOGUE_PATHS = [
+    "/cards",
+    "/cards/ranking",
+    "/offers/standings",
+    "/me/income",
+    "/applications",
+];
 
 const diningCard = seededCards.find(({ terms }) =>
     terms.rewards.rules.some(({ capGroup }) => capGroup === "dining"),
@@ -142,12 +150,13 @@ test("three cards compare side by side, and a fourth cannot be added", async ({ 
     await checkScreen(page, "cards-compare");
 });
 
-test("the API replies up to the first catalogue screen total at most 16 KB", async ({ page }) => {
+test("the API replies behind the first catalogue screen total at most 16 KB", async ({ page }) => {
     await declareIncome(await openAppAs(page, "typical"));
     await page.goto("/metadata.json");
     const pendingSizes = [];
     page.on("requestfinished", (request) => {
-        if (request.url().startsWith(`${apiUrl}/cards`)) pendingSizes.push(request.sizes());
+        if (CATALOGUE_PATHS.some((path) => request.url() === apiUrl + path))
+            pendingSizes.push(request.sizes());
     });
     await page.goto("/");
     await openTab(page, "Cards");
