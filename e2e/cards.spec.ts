@@ -1,7 +1,6 @@
 import { expect } from "@playwright/test";
 import { seededCards } from "@seedhi/dev-server/seed/cards";
 import { declareIncome } from "@seedhi/dev-server/testing/applicantFixtures";
-import { apiUrl } from "./support/addresses";
 import {
     completeOnboarding,
     findButton,
@@ -66,6 +65,7 @@ test("the filter sheet narrows the list by type and bank", async ({ page }) => {
     const sheet = page.getByRole("dialog");
     await sheet.getByRole("checkbox", { name: "Secured" }).click();
     await checkScreen(page, "cards-filters");
+    await findButton(page, "All 16 banks").click();
     await sheet.getByRole("checkbox", { name: "Nilgiri Bank" }).click();
     await findButton(page, "Show 1 card").click();
     await expect(findButton(page, /^Nilgiri .*Deposit from/)).toBeVisible();
@@ -155,7 +155,7 @@ test("the API replies behind the first catalogue screen total at most 16 KB", as
     await page.goto("/metadata.json");
     const pendingSizes = [];
     page.on("requestfinished", (request) => {
-        if (CATALOGUE_PATHS.some((path) => request.url() === apiUrl + path))
+        if (CATALOGUE_PATHS.some((path) => request.url().endsWith(path)))
             pendingSizes.push(request.sizes());
     });
     await page.goto("/");

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { spendProfileSchema } from "./cardSpend";
+import { spendCategorySchema, spendProfileSchema } from "./cardSpend";
 import { cardTermsSchema, merchantSchema } from "./cardTerms";
 import { defineEndpoint } from "./endpoint";
 import { calendarDateSchema, moneySchema } from "./fields";
@@ -41,6 +41,14 @@ const cardSchema = z.object({
 export type Card = z.output<typeof cardSchema>;
 export const { status: cardStatusSchema, network: cardNetworkSchema } = cardSchema.shape;
 
+/** A card's highest counted rate, and the first thing that earns it. */
+const topRateSchema = z.discriminatedUnion("scope", [
+    z.object({ scope: z.enum(["general", "upi"]), percent: z.number() }),
+    z.object({ scope: z.literal("category"), percent: z.number(), category: spendCategorySchema }),
+    z.object({ scope: z.literal("merchant"), percent: z.number(), merchantName: z.string() }),
+]);
+export type TopRate = z.output<typeof topRateSchema>;
+
 const cardSummarySchema = cardSchema
     .pick({
         id: true,
@@ -56,6 +64,7 @@ const cardSummarySchema = cardSchema
         isLifetimeFree: z.boolean(),
         annualFeeWithGst: moneySchema,
         redemptionBrand: z.string().nullable(),
+        topRate: topRateSchema.nullable(),
     });
 export type CardSummary = z.output<typeof cardSummarySchema>;
 

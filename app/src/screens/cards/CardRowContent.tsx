@@ -1,3 +1,4 @@
+import type { TopRate } from "@seedhi/core/api/cards";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,10 +21,16 @@ export default function CardRowContent({
     showsFirstYear = false,
 }: CardRowContentProps) {
     const { t } = useTranslation("cards");
-    const { audience, redemptionBrand, minDeposit, annualFeeWithGst } = card;
+    const { audience, redemptionBrand, minDeposit, annualFeeWithGst, topRate } = card;
     const worth = showsFirstYear ? card.netFirstYear : card.netYearly;
     const hasBadges =
         Boolean(badge) || audience !== null || redemptionBrand !== null || minDeposit !== null;
+
+    function describeScope(rate: TopRate): string {
+        if (rate.scope === "category") return t(`categories.${rate.category}`);
+        if (rate.scope === "merchant") return rate.merchantName;
+        return t(rate.scope === "upi" ? "types.upi" : "rules.mostSpending");
+    }
 
     function describeFee(): string {
         if (card.isLifetimeFree) return t("fee.lifetimeFree");
@@ -38,6 +45,14 @@ export default function CardRowContent({
                 <CardArt card={card} width={60} />
                 <View className="flex-1">
                     <AppText weight="semibold">{card.name}</AppText>
+                    {topRate && (
+                        <AppText variant="meta">
+                            {t("row.topRate", {
+                                percent: topRate.percent,
+                                scope: describeScope(topRate),
+                            })}
+                        </AppText>
+                    )}
                     <AppText variant="meta" tone="muted">
                         {describeFee()}
                     </AppText>

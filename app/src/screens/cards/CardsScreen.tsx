@@ -57,7 +57,7 @@ export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
                 title={t("list.title")}
                 actions={<HeaderActions />}
             >
-                <View className="-mb-2 gap-2">
+                <View className="gap-2">
                     <View className="flex-row items-center gap-2">
                         <View className="flex-1">
                             <SearchField

@@ -1,5 +1,7 @@
 import type { RewardRule } from "../../api/cardTerms";
 
+const MAX_SPECIFIC_CATEGORY_COUNT = 5;
+
 /** Returns an uncapped rule with one slab that covers nothing until `overrides` says what. */
 export function createRewardRule(rate: number, overrides: Partial<RewardRule>): RewardRule {
     return {
@@ -22,6 +24,11 @@ export function getInitialRate({ slabs }: RewardRule): number {
 
 export function getHighestRate({ slabs }: RewardRule): number {
     return Math.max(...slabs.map(({ rate }) => rate));
+}
+
+/** True when a rule covers too many categories to be described by them. */
+export function isGeneralRule({ categories }: RewardRule): boolean {
+    return categories.length > MAX_SPECIFIC_CATEGORY_COUNT;
 }
 
 export function isConditionalRule({ categories, merchants, upiCategories }: RewardRule): boolean {

@@ -1,7 +1,24 @@
-import type { Card, CardSummary } from "../../api/cards";
+import type { Card, CardSummary, TopRate } from "../../api/cards";
 import type { CardKeyFacts, Merchant } from "../../api/cardTerms";
 import { addGst } from "../money";
+import { convertRateToPercent } from "./rate";
+import { getHighestRate, isConditionalRule, isGeneralRule } from "./rewardRule";
 import { getMerchantKey } from "./spend";
+
+function findTopRate({ terms: { rewards } }: Card): TopRate | null {
+    const [rule] = [rewards.baseRule, ...rewards.rules]
+        .filter((candidate) => !isConditionalRule(candidate) && getHighestRate(candidate) > 0)
+        .sort((left, right) => getHighestRate(right) - getHighestRate(left));
+    if (!rule) return null;
+
+    const percent = convertRateToPercent(getHighestRate(rule));
+    const [category] = rule.categories;
+    const [merchant] = rule.merchants;
+    if (isGeneralRule(rule)) return { scope: "general", percent };
+    if (category) return { scope: "category", percent, category };
+    if (merchant) return { scope: "merchant", percent, merchantName: merchant.name };
+    return { scope: "upi", percent };
+}
 
 export function summarizeCard(card: Card): CardSummary {
     const { id, name, issuerId, issuerName, types, audience, imageUrl, minDeposit, terms } = card;
@@ -17,6 +34,7 @@ export function summarizeCard(card: Card): CardSummary {
         isLifetimeFree: terms.fees.joiningFee === 0 && terms.fees.annualFee === 0,
         annualFeeWithGst: addGst(terms.fees.annualFee),
         redemptionBrand: terms.rewards.redemptionBrand,
+        topRate: findTopRate(card),
     };
 }
 

@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Button from "../../../components/Button";
 import Chip from "../../../components/Chip";
 import Sheet, { type SheetProps } from "../../../components/Sheet";
@@ -14,6 +16,8 @@ import {
 import FilterGroup from "./FilterGroup";
 import TypeChips, { type FilterProps } from "./TypeChips";
 
+const INITIAL_ISSUER_COUNT = 6;
+
 interface FilterSheetProps extends FilterProps, Pick<SheetProps, "isOpen" | "onClose"> {
     cards: RankedCard[];
     matchCount: number;
@@ -28,6 +32,9 @@ export default function FilterSheet({
     onClose,
 }: FilterSheetProps) {
     const { t } = useTranslation("cards");
+    const [showsAllIssuers, setShowsAllIssuers] = useState(false);
+    const issuers = listIssuers(cards);
+    const visibleIssuers = showsAllIssuers ? issuers : issuers.slice(0, INITIAL_ISSUER_COUNT);
     const feeOptions: { feeLimit: CardFilters["feeLimit"]; label: string }[] = [
         { feeLimit: null, label: t("filters.anyFee") },
         { feeLimit: "lifetimeFree", label: t("fee.lifetimeFree") },
@@ -63,7 +70,7 @@ export default function FilterSheet({
                 ))}
             </FilterGroup>
             <FilterGroup label={t("filters.bank")}>
-                {listIssuers(cards).map(({ id, name }) => (
+                {visibleIssuers.map(({ id, name }) => (
                     <Chip
                         key={id}
                         role="checkbox"
@@ -75,12 +82,26 @@ export default function FilterSheet({
                     />
                 ))}
             </FilterGroup>
-            <Button label={t("filters.show", { count: matchCount })} onPress={onClose} />
-            <Button
-                label={t("filters.clear")}
-                variant="text"
-                onPress={() => onChange(DEFAULT_FILTERS)}
-            />
+            {visibleIssuers.length < issuers.length && (
+                <Button
+                    label={t("filters.allBanks", { bankCount: issuers.length })}
+                    variant="text"
+                    className="-mx-4 -mt-4 self-start"
+                    onPress={() => setShowsAllIssuers(true)}
+                />
+            )}
+            <View className="flex-row gap-3">
+                <Button
+                    label={t("filters.clear")}
+                    variant="secondary"
+                    onPress={() => onChange(DEFAULT_FILTERS)}
+                />
+                <Button
+                    label={t("filters.show", { count: matchCount })}
+                    className="flex-1"
+                    onPress={onClose}
+                />
+            </View>
         </Sheet>
     );
 }

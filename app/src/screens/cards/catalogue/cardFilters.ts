@@ -6,6 +6,12 @@ import type { RankedCard } from "../../../queries/cards";
 export const FEE_LIMITS = [500, 1000, 5000].map(convertRupeesToPaise);
 export const CARD_ORDERS = ["yearly", "firstYear", "fee"] as const;
 
+interface Issuer {
+    id: string;
+    name: string;
+    cardCount: number;
+}
+
 export interface CardFilters {
     /** A card must have every one of these types. */
     types: CardType[];
@@ -59,9 +65,12 @@ export function filterCards(
     return matches;
 }
 
-export function listIssuers(cards: RankedCard[]): { id: string; name: string }[] {
-    const namesById = new Map(cards.map(({ issuerId, issuerName }) => [issuerId, issuerName]));
-    return [...namesById]
-        .map(([id, name]) => ({ id, name }))
-        .sort((left, right) => (left.name.toLowerCase() < right.name.toLowerCase() ? -1 : 1));
+/** Returns the issuers with the most cards first. */
+export function listIssuers(cards: RankedCard[]): Issuer[] {
+    const issuers = new Map<string, Issuer>();
+    for (const { issuerId: id, issuerName: name } of cards)
+        issuers.set(id, { id, name, cardCount: (issuers.get(id)?.cardCount ?? 0) + 1 });
+    return [...issuers.values()].sort(
+        (left, right) => right.cardCount - left.cardCount || (left.id < right.id ? -1 : 1),
+    );
 }

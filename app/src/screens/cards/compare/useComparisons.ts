@@ -58,6 +58,9 @@ export function useComparisons(
         };
     }
 
+    const standingRows = cards.some(({ id }) => standings.has(id))
+        ? [{ label: t("verdict.takeQuestion"), cells: cards.map(describeStanding) }]
+        : [];
     return [
         {
             title: t("compare.forYou"),
@@ -70,7 +73,7 @@ export function useComparisons(
                     t("working.totals.first"),
                     values.map(({ netFirstYear }) => netFirstYear),
                 ),
-                { label: t("verdict.takeQuestion"), cells: cards.map(describeStanding) },
+                ...standingRows,
             ],
         },
         {

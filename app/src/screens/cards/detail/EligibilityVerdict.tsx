@@ -39,7 +39,7 @@ export default function EligibilityVerdict({ cardId }: EligibilityVerdictProps) 
     const renderAction = (label: string, onPress: () => void, isLoading = false) => (
         <Button
             label={label}
-            variant="onGradient"
+            variant="secondary"
             isLoading={isLoading}
             onPress={onPress}
             className="mt-2"

@@ -1,5 +1,9 @@
 import type { CardTerms, RewardRule } from "@seedhi/core/api/cardTerms";
-import { getHighestRate, isConditionalRule } from "@seedhi/core/rules/cards/rewardRule";
+import {
+    getHighestRate,
+    isConditionalRule,
+    isGeneralRule,
+} from "@seedhi/core/rules/cards/rewardRule";
 import { formatRupees } from "@seedhi/core/rules/money";
 import { useTranslation } from "react-i18next";
 import AppText from "../../../components/AppText";
@@ -7,8 +11,6 @@ import Card from "../../../components/Card";
 import Section from "../../../components/Section";
 import { formatRuleRate, joinUniqueNames, useTermLabels } from "../useTermLabels";
 import TermRow, { type TermText } from "./TermRow";
-
-const MAX_LISTED_CATEGORY_COUNT = 5;
 
 interface RewardsSectionProps {
     terms: CardTerms;
@@ -24,8 +26,7 @@ export default function RewardsSection({ terms }: RewardsSectionProps) {
 
     function describeScope(rule: RewardRule): string {
         const { categories, merchants, upiCategories } = rule;
-        if (categories.length > MAX_LISTED_CATEGORY_COUNT)
-            return t(rule === baseRule ? "rules.base" : "rules.mostSpending");
+        if (isGeneralRule(rule)) return t(rule === baseRule ? "rules.base" : "rules.mostSpending");
         if (categories.length === 0 && upiCategories.length > 0) return t("rules.upi");
         return joinUniqueNames([
             ...categories.map((category) => t(`categories.${category}`)),

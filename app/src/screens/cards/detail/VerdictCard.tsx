@@ -3,7 +3,6 @@ import { MONTHS_PER_YEAR, sumYearlySpend } from "@seedhi/core/rules/cards/spend"
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
-import Badge from "../../../components/Badge";
 import GradientCard from "../../../components/GradientCard";
 import { useSpendProfile } from "../../../queries/spendProfile";
 import { formatWorth } from "../formatWorth";
@@ -27,20 +26,17 @@ export default function VerdictCard({ cardId, terms, entries }: VerdictCardProps
                 <AppText variant="label" weight="regular" tone="inverse">
                     {t("verdict.earnQuestion")}
                 </AppText>
-                <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                    <AppText variant="amount" tone="inverse">
-                        {formatWorth(netYearly)}
-                    </AppText>
-                    {netFirstYear !== netYearly && (
-                        <Badge
-                            tone="inverse"
-                            label={t("verdict.firstYear", { worth: formatWorth(netFirstYear) })}
-                        />
-                    )}
-                </View>
+                <AppText variant="amount" tone="inverse">
+                    {formatWorth(netYearly)}
+                </AppText>
                 <AppText variant="meta" tone="inverse">
                     {t(isDefault ? "verdict.typicalBasis" : "verdict.ownBasis", { amount })}
                 </AppText>
+                {netFirstYear !== netYearly && (
+                    <AppText variant="meta" weight="semibold" tone="inverse">
+                        {t("verdict.firstYear", { worth: formatWorth(netFirstYear) })}
+                    </AppText>
+                )}
             </View>
             <View className="h-px bg-white/15" />
             <View>

@@ -33,7 +33,10 @@ export default function WorkingRow({ line, terms }: WorkingRowProps) {
             );
             details.push(...labels.describeCap(rule), outcome);
         }
-        return { title: joinUniqueNames(names), details };
+        const scope = joinUniqueNames(names);
+        if (rule === terms.rewards.baseRule)
+            return { title: t("rules.base"), details: [...details, scope] };
+        return { title: scope, details };
     }
 
     function describeLine(): TermText {
