@@ -34,6 +34,7 @@ export const INSIGHT_CODES = [
     "legal_action",
     "overdue_above_balance",
     "overdue",
+    "currently_late",
     "written_off",
     "guarantee_overdue",
     "debt_sold",
@@ -69,6 +70,8 @@ const positionCardSchema = accountSummarySchema.extend({
     creditLimit: moneySchema.nullable(),
     /** False when the debt is not the user's, or is no longer owed to this lender. */
     isPayable: z.boolean(),
+    /** True when the report's figures may be wrong, duplicated or out of date. */
+    needsConfirmation: z.boolean(),
 });
 export type PositionCard = z.output<typeof positionCardSchema>;
 
@@ -79,7 +82,6 @@ const overdueDebtSchema = z.object({
     account: accountSummarySchema,
     overdueAmount: moneySchema,
     balance: moneySchema,
-    /** True when the report's figure may be wrong or out of date. */
     needsConfirmation: z.boolean(),
     /** Why a plan must not pay this debt. Null when it is payable. */
     exclusion: z.enum(["disowned", "guarantor", "add_on", "unclear"]).nullable(),

@@ -159,6 +159,12 @@ test("the plan says why it leaves out a disowned account", async () => {
     await expectText(/dispute the ₹9,000 instead of paying it/);
 });
 
+test("a disowned account's insight leads to the disputes", async () => {
+    await openRouteWithReport("Insights", {}, [fixedReport.accounts[0].key]);
+    await pressControl("Review possible errors");
+    expect(await screen.findByRole("heading", { name: "Possible errors" })).toBeVisible();
+});
+
 test("a user with no history sees the starter path", async () => {
     await openRoute("Score", getScoreEndpoint, () =>
         createUnscoredOverview({ outcome: "no_file" }),

@@ -13,17 +13,23 @@ function findExclusion(view: ReportView, account: CreditAccount): OverdueDebt["e
     return isOverdueWithoutBalance || hasStatus(account, "settled", "sold") ? "unclear" : null;
 }
 
+function hasUnreliableFigures(view: ReportView, account: CreditAccount): boolean {
+    return (
+        !account.isOpen ||
+        account.overdueAmount > account.balance ||
+        view.duplicateKeys.has(account.key) ||
+        view.getStaleDate(account) !== undefined ||
+        hasStatus(account, "written_off", ...LEGAL_STATUSES)
+    );
+}
+
 function describeOverdueDebt(view: ReportView, account: CreditAccount): OverdueDebt {
     const { overdueAmount, balance } = account;
     return {
         account: summarizeAccount(account),
         overdueAmount,
         balance,
-        needsConfirmation:
-            !account.isOpen ||
-            overdueAmount > balance ||
-            view.getStaleDate(account) !== undefined ||
-            hasStatus(account, "written_off", ...LEGAL_STATUSES),
+        needsConfirmation: hasUnreliableFigures(view, account),
         exclusion: findExclusion(view, account),
     };
 }
@@ -33,6 +39,7 @@ export function describeCard(view: ReportView, account: CreditAccount): Position
         balance: account.balance,
         creditLimit: account.creditLimit,
         isPayable: findExclusion(view, account) === null,
+        needsConfirmation: hasUnreliableFigures(view, account),
         ...summarizeAccount(account),
     };
 }

@@ -11,8 +11,16 @@ const LOAN = {
     balance: 50_000_00,
 };
 
+/** December is the latest month, and is on time unless it is `month`. */
 function buildHistory(month, daysPastDue) {
-    return { paymentHistory: [{ month, daysPastDue, assetClass: null }] };
+    const entries = Object.entries({ "2026-12": 0, [month]: daysPastDue });
+    return {
+        paymentHistory: entries.map(([entryMonth, dayCount]) => ({
+            month: entryMonth,
+            daysPastDue: dayCount,
+            assetClass: null,
+        })),
+    };
 }
 
 function listInsights(accountOverrides, { disownedKeys, ...reportOverrides } = {}) {
@@ -68,6 +76,11 @@ test.each([
     ["a recent late month", buildHistory("2026-01", 12), ["late_payments med"]],
     ["a recent month 60 days late", buildHistory("2026-06", 60), ["late_payments high"]],
     ["a late month over a year ago", buildHistory("2025-12", 12), ["recently_on_time low"]],
+    [
+        "a late latest month and no overdue amount",
+        buildHistory("2026-12", 30),
+        ["currently_late high"],
+    ],
     ["no late month", buildHistory("2026-12", 0), ["always_on_time low"]],
     ["a joint holder", { ownership: "joint" }, ["joint_account low"]],
     ["the user as guarantor", { ownership: "guarantor" }, ["guarantee low"]],

@@ -8,6 +8,7 @@ type InsightDetails = Partial<Omit<Insight, "id" | "code" | "factor" | "isStreng
 /** The factor of each code and its default severity. */
 const INSIGHT_DEFAULTS: Record<InsightCode, [Factor, Insight["severity"]]> = {
     overdue: ["payment_history", "high"],
+    currently_late: ["payment_history", "high"],
     disowned_account: ["payment_history", "high"],
     legal_action: ["payment_history", "high"],
     overdue_above_balance: ["payment_history", "high"],

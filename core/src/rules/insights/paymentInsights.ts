@@ -4,12 +4,19 @@ import type { ScoreFactors } from "../../api/score";
 import { addCalendarMonths } from "../calendar";
 import { summarizeAccount } from "../score/factorEvidence";
 import { isLateMonth } from "../score/paymentHistory";
-import { hasStatus, isInGoodStanding, LEGAL_STATUSES, LOSS_STATUSES } from "./accountStanding";
+import {
+    hasStatus,
+    isBorrower,
+    isInGoodStanding,
+    LEGAL_STATUSES,
+    LOSS_STATUSES,
+} from "./accountStanding";
 import { createInsight } from "./insight";
 import type { ReportView } from "./reportView";
 
 const RECENT_MONTH_COUNT = 12;
 const SERIOUS_DAYS_PAST_DUE = 60;
+const MISSED_CYCLE_DAYS = 30;
 const MAX_LISTED_LATE_MONTHS = 3;
 
 /** Returns the code that explains an amount that the user owes or did not repay, if there is one. */
@@ -33,6 +40,12 @@ function classifyGuarantee(account: CreditAccount): Insight["code"] | undefined 
     return account.isOpen ? "guarantee" : undefined;
 }
 
+/** A lender can report an account as a month or more behind and omit the overdue amount. */
+function isCurrentlyLate({ isOpen, balance, paymentHistory: [latest] }: CreditAccount): boolean {
+    if (!isOpen || balance === 0 || !latest || !isLateMonth(latest)) return false;
+    return latest.daysPastDue === null || latest.daysPastDue >= MISSED_CYCLE_DAYS;
+}
+
 function classifyAccount(
     view: ReportView,
     account: CreditAccount,
@@ -48,7 +61,9 @@ function classifyAccount(
         account.ownership === "guarantor" ? classifyGuarantee(account) : classifyDebt(account);
     if (debtCode) codes.push(debtCode);
     if (hasStatus(account, ...LEGAL_STATUSES)) codes.push("legal_action");
-    if (isRecentlyLate && codes.length === 0) codes.push("late_payments");
+    if (isRecentlyLate && codes.length === 0 && isBorrower(account)) {
+        codes.push(isCurrentlyLate(account) ? "currently_late" : "late_payments");
+    }
     if (account.ownership === "joint" && account.isOpen && account.balance > 0)
         codes.push("joint_account");
     return codes;

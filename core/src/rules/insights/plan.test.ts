@@ -77,6 +77,16 @@ test("when a disowned card keeps the total over 30%, the goal covers the user's 
     });
 });
 
+test("one copy of a loan that is listed twice needs confirmation", () => {
+    const { steps } = buildSchedule([LOAN, { ...LOAN, key: "loan-2" }]);
+    expect(steps.filter(({ needsConfirmation }) => needsConfirmation)).toHaveLength(1);
+});
+
+test("a pay-down on a card with stale figures needs confirmation", () => {
+    const { steps } = buildSchedule([{ balance: 80_000_00, reportedOn: "2025-01-31" }]);
+    expect(steps).toMatchObject([{ kind: "pay_down", needsConfirmation: true }]);
+});
+
 test("a plan with no card payment has no estimate", () => {
     expect(buildSchedule([LOAN]).estimate).toBeNull();
 });

@@ -51,7 +51,7 @@ function listPayDownSteps(cards: PositionCard[]): PlanStep[] {
         kind: "pay_down",
         account: card,
         amount,
-        needsConfirmation: false,
+        needsConfirmation: card.needsConfirmation,
     }));
 }
 

@@ -1,5 +1,6 @@
 import type { CreditAccount, CreditReport } from "../../api/creditReport";
 import { addCalendarMonths, type CalendarDate } from "../calendar";
+import { findDuplicateClaims } from "../disputes/possibleErrors";
 import { hasStatus, LOSS_STATUSES } from "./accountStanding";
 
 /** Lenders report at least monthly, so figures older than this are no longer being updated. */
@@ -8,6 +9,8 @@ const STALE_AFTER_MONTHS = 3;
 /** A report together with what the user has said about it. */
 export interface ReportView extends CreditReport {
     disownedKeys: ReadonlySet<string>;
+    /** Accounts that appear to be listed twice. */
+    duplicateKeys: ReadonlySet<string>;
     /** Returns the account's last update if that is too old to rely on. */
     getStaleDate: (account: CreditAccount) => CalendarDate | undefined;
 }
@@ -45,6 +48,9 @@ export function createReportView(report: CreditReport, disownedKeys: string[] = 
             ...report.accounts.filter(({ overdueAmount }) => overdueAmount === 0),
         ],
         disownedKeys: new Set(disownedKeys),
+        duplicateKeys: new Set(
+            findDuplicateClaims(report.accounts).map(({ account }) => account.key),
+        ),
         getStaleDate: ({ reportedOn }) =>
             reportedOn !== null && reportedOn < staleBefore ? reportedOn : undefined,
     };
