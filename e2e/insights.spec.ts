@@ -85,7 +85,7 @@ test("the simulator combines actions offline and saves them once online", async 
 
     await context.setOffline(false);
     await findButton(page, "Save estimate").click();
-    await expect(findText(page, "Missed payment + Loan of ₹5,00,000")).toBeVisible();
+    await expect(findText(page, "Loan of ₹5,00,000 + Missed payment")).toBeVisible();
     await checkScreen(page, "simulator-combined");
 });
 

@@ -13,7 +13,6 @@ const ACTION_NAMES: ActionName[] = [
 ];
 
 interface ActionChipsProps {
-    /** The latest selection comes first, which keeps its inputs next to the gauge. */
     selectedNames: ActionName[];
     onChange: (selectedNames: ActionName[]) => void;
 }
@@ -23,7 +22,7 @@ export default function ActionChips({ selectedNames, onChange }: ActionChipsProp
 
     function toggleAction(name: ActionName): void {
         const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
-        onChange(selectedNames.includes(name) ? otherNames : [name, ...otherNames]);
+        onChange(selectedNames.includes(name) ? otherNames : [...otherNames, name]);
     }
 
     return (

@@ -43,6 +43,8 @@ export default function SimulatorForm({ snapshotId, position, initialAction }: S
     const projection =
         actions.length > 0 && errors.size === 0 ? simulateActions(position, actions) : null;
     const resultingCards = applyActions(cards, actions);
+    // The latest selection comes first, which keeps its inputs next to the gauge.
+    const displayedNames = [...draft.selectedNames].reverse();
 
     function updateDraft(changes: Partial<SimulatorDraft>): void {
         setDraft({ ...draft, ...changes });
@@ -99,7 +101,7 @@ export default function SimulatorForm({ snapshotId, position, initialAction }: S
                 onChange={(selectedNames) => updateDraft({ selectedNames })}
             />
             {draft.selectedNames.length === 0 && <Notice message={t("chooseAction")} />}
-            {draft.selectedNames.map(renderActionCard)}
+            {displayedNames.map(renderActionCard)}
             {projection && (
                 <ProjectedOffers
                     snapshotId={snapshotId}
