@@ -25,7 +25,7 @@
   ))
   let total-row = (labels.fields.total, "", "", totals.fields.balance, totals.fields.overdueAmount)
   render-table(
-    columns: (1fr, 90pt, 62pt, 80pt, 76pt),
+    columns: (1fr, auto, auto, auto, auto),
     align: (left, left, right, right, right),
     header: ("account", "status", "emi", "balance", "overdueAmount").map(key => labels.fields.at(key)),
     (..rows, total-row.map(strong)),

@@ -3,6 +3,7 @@
 
 #let effect-tones = (hurts: tones.negative, helps: tones.positive, neutral: tones.muted)
 #let severity-tones = (high: tones.negative, med: tones.warning, low: tones.brand)
+#let max-unbreakable-rows = 12
 
 #let render-changes(changes, note-keys) = {
   for key in note-keys { render-note(labels.notes.at(key)) }
@@ -34,7 +35,7 @@
   )
 }
 
-#let render-insight(insight) = render-card({
+#let render-insight(insight) = {
   let caption = (insight.factor, insight.subject).filter(part => part != none).join(" · ")
   grid(
     columns: (1fr, auto),
@@ -48,9 +49,13 @@
   render-insight-rows(insight.paymentRows)
   if insight.estimate != none { par(render-caption(insight.estimate)) }
   if insight.caution != none { render-note(tone: tones.warning, insight.caution) }
-})
+}
 
-#let render-insights(insights) = insights.map(render-insight).join()
+#let render-insights(insights) = for insight in insights {
+  // An unbreakable card that is taller than a page prints its last rows over each other.
+  let row-count = insight.evidenceRows.len() + insight.paymentRows.len()
+  render-card(render-insight(insight), breakable: row-count > max-unbreakable-rows)
+}
 
 #let render-strengths(strengths) = render-table(
   columns: (1fr, 1.5fr),

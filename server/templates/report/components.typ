@@ -1,11 +1,11 @@
 #import "theme.typ": *
 
-#let max-word-length = 20
-#let long-word = regex("\S{" + str(max-word-length) + ",}")
+#let long-word = regex("\S{24,}")
+#let clusters-per-chunk = 12
 
 // Typst lets a word overflow its column, so external text gets zero-width break opportunities.
 #let break-long-words(value) = value.replace(long-word, match => {
-  match.text.clusters().chunks(max-word-length).map(array.join).join("\u{200B}")
+  match.text.clusters().chunks(clusters-per-chunk).map(array.join).join("\u{200B}")
 })
 
 #let format-optional(value) = if value == none { "–" } else { value }
@@ -19,13 +19,13 @@
   text(size: 8pt, weight: "semibold", fill: tone.color, body),
 )
 
-#let render-card(body) = block(
+#let render-card(body, breakable: false) = block(
   width: 100%,
   stroke: border,
   radius: 6pt,
   inset: 10pt,
   spacing: 8pt,
-  breakable: false,
+  breakable: breakable,
   body,
 )
 

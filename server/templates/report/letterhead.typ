@@ -19,6 +19,7 @@
 
   render-banner()
   block(inset: (x: 10pt), above: 12pt, below: 12pt, {
+    set par(spacing: 8pt)
     par(text(size: name-size, weight: "semibold", break-long-words(name)))
     if nameOnPan != none { par(text(fill: muted, break-long-words(nameOnPan))) }
     block(above: 9pt, render-fields(data.fields, labels.fields))

@@ -72,7 +72,7 @@
 })
 
 #let render-history(history) = layout(size => box(width: 100%, height: 112pt, {
-  let (plot-top, plot-bottom, axis-y) = (18pt, 70pt, 84pt)
+  let (plot-top, plot-bottom, axis-y) = (18pt, 64pt, 84pt)
   let (max-month-labels, min-score-span) = (12, 40)
   let scores = history.map(point => point.score)
   let (lowest, highest) = (calc.min(..scores), calc.max(..scores))
@@ -95,7 +95,11 @@
     let later-count = history.len() - 1 - index
     let fill = if later-count == 0 { brand } else { white }
     place-centered((x, y), circle(radius: 2.4pt, fill: fill, stroke: 1.2pt + brand))
-    place-centered((x, y - 11pt), text(size: 8pt, strong[#entry.score]))
+    // A label above a local minimum would cross the line.
+    let neighbors = scores.slice(calc.max(index - 1, 0), calc.min(index + 2, scores.len()))
+    let is-minimum = entry.score == calc.min(..neighbors) and entry.score < calc.max(..neighbors)
+    let label-y = if is-minimum { y + 11pt } else { y - 11pt }
+    place-centered((x, label-y), text(size: 8pt, strong[#entry.score]))
     if calc.rem(later-count, label-interval) == 0 {
       place-centered((x, axis-y + 15pt), text(size: 7.5pt, fill: muted)[#entry.month \ #entry.year])
     }
