@@ -64,5 +64,5 @@ test("a browser that fails to open shows an error", async () => {
     const { services } = await openDownloadSheet();
     services.openWebPage.mockRejectedValue(new Error("No matching browser activity"));
     await pressControl("Download PDF");
-    expect(await screen.findByRole("alert")).toBeVisible();
+    expect(await screen.findByRole("alert")).toHaveTextContent(/Please try again/);
 });

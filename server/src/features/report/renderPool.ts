@@ -26,6 +26,8 @@ export function createRenderPool({ maxThreads, maxQueueSize } = DEFAULT_LIMITS) 
         maxThreads,
         idleTimeout: IDLE_TIMEOUT_MS,
         niceIncrement: NICE_INCREMENT,
+        // The default blocks the worker's event loop, whose finalizers free Typst's PDF buffers.
+        atomics: "disabled",
     });
 
     return {
