@@ -3,9 +3,9 @@ import { authSettings } from "./features/auth/settings";
 import { privacySettings } from "./features/privacy/settings";
 import { scoreSettings } from "./features/score/settings";
 import { subscriptionSettings } from "./features/subscription/settings";
-import { billsSettings } from "./partners/bills";
+import { billsSchema, billsSettings } from "./partners/bills";
 import { bureauSettings, listBureauSettingIssues } from "./partners/bureau";
-import { investSettings } from "./partners/invest";
+import { investSchema, investSettings } from "./partners/invest";
 import { paymentsSchema, paymentsSettings } from "./partners/payments";
 import { smsSettings } from "./partners/sms";
 import { listMissingGroupSettings, platformSettings } from "./platform/settings";
@@ -38,7 +38,9 @@ export function readConfig(environment: Record<string, string | undefined>): Con
             return `${name}: ${environment[name] ? message : "is required"}`;
         }),
         ...listBureauSettingIssues(environment),
-        ...[paymentsSchema].flatMap((group) => listMissingGroupSettings(group, environment)),
+        ...[paymentsSchema, billsSchema, investSchema].flatMap((group) =>
+            listMissingGroupSettings(group, environment),
+        ),
     ];
     if (result.success && issues.length === 0) return result.data;
     throw new ConfigError(["Invalid settings (see docs/operations.md):", ...issues].join("\n  "));
