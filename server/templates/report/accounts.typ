@@ -40,7 +40,7 @@
   set text(size: 7.5pt, fill: muted)
   table(
     columns: (26pt,) + (1fr,) * 12,
-    rows: (18pt, 13pt),
+    rows: (16pt, 12pt),
     align: (left + horizon,) + (center + horizon,) * 12,
     inset: 0pt,
     stroke: 1.5pt + white,

@@ -23,7 +23,7 @@
   width: 100%,
   stroke: border,
   radius: 6pt,
-  inset: 10pt,
+  inset: (x: 10pt, y: 8pt),
   spacing: 8pt,
   breakable: breakable,
   body,
