@@ -17,6 +17,8 @@ export interface SheetProps {
     title: string;
     isOpen: boolean;
     onClose: () => void;
+    /** For content with its own vertical gesture, such as the picker wheel of iOS. */
+    isDraggedByHandleOnly?: boolean;
     /** Rendered in a portal outside the navigator, so pass navigation in as callbacks. */
     children?: ReactNode;
 }
@@ -46,7 +48,13 @@ function renderHandle() {
     );
 }
 
-export default function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+export default function Sheet({
+    title,
+    isOpen,
+    onClose,
+    isDraggedByHandleOnly = false,
+    children,
+}: SheetProps) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const modalRef = useRef<BottomSheetModal>(null);
@@ -79,6 +87,7 @@ export default function Sheet({ title, isOpen, onClose, children }: SheetProps) 
             onDismiss={handleDismiss}
             topInset={insets.top + 16}
             keyboardBlurBehavior="restore"
+            enableContentPanningGesture={!isDraggedByHandleOnly}
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
