@@ -18,7 +18,10 @@ const card = await createPartnerCard(server, { id: "everyday-card" });
 const { lender } = server.context.partners;
 const { sendApplication } = lender;
 
-afterEach(() => vi.restoreAllMocks());
+afterEach(async () => {
+    vi.restoreAllMocks();
+    await server.runQueuedJobs();
+});
 
 const fetchRecord = (id) => fetchLenderRecord(server.standInUrl, id);
 
@@ -60,7 +63,7 @@ test("neither the database nor the log holds the applicant's PAN in plain text",
 test("a lender that is down gets the application later, once", async () => {
     const { id } = await submitUndelivered();
     await runJobsDuringOutage();
-    server.clock.advanceTime(5 * MINUTE_MS);
+    server.clock.advanceTime(MINUTE_MS);
     await server.runScheduledJob("lender-delivery-requeue");
     await server.runQueuedJobs();
     await server.runQueuedJobs();
@@ -73,10 +76,21 @@ test("an application whose job has run out of retries is queued again", async ()
     await server.runQueuedJobs();
     expect(await fetchRecord(id)).toBeUndefined();
 
-    server.clock.advanceTime(5 * MINUTE_MS);
+    server.clock.advanceTime(MINUTE_MS);
     await server.runScheduledJob("lender-delivery-requeue");
     await server.runQueuedJobs();
     expect(await fetchRecord(id)).toMatchObject({ deliveryCount: 1 });
+});
+
+test("an application whose job is still waiting is not queued a second time", async () => {
+    const { id } = await submitUndelivered();
+    server.clock.advanceTime(5 * MINUTE_MS);
+    await server.runScheduledJob("lender-delivery-requeue");
+    const sendSpy = vi.spyOn(lender, "sendApplication");
+    await runJobsDuringOutage();
+    expect(sendSpy.mock.calls.filter(([, { applicationId }]) => applicationId === id)).toHaveLength(
+        1,
+    );
 });
 
 test("a delivery whose reply was lost is repeated under the same reference", async () => {

@@ -1,11 +1,10 @@
-import { addMilliseconds, DAY_MS, MINUTE_MS } from "@seedhi/core/rules/calendar";
-import { and, isNotNull, lte } from "drizzle-orm";
+import { addMilliseconds, DAY_MS } from "@seedhi/core/rules/calendar";
 import type { Context } from "../../context";
 import type { Submission } from "../../partners/lender/protocol";
 import { runInTransaction } from "../../platform/database";
-import { defineQueue, enqueueJob } from "../../platform/jobs";
 import { findPartnerConnection } from "../lenders/partners";
 import { decryptApplicant } from "./applicant";
+import { renewDeliveryLease } from "./deliveryQueue";
 import { listDocuments } from "./documents";
 import { buildLenderDocumentUrl, findSharingConsent } from "./sharings";
 import {
@@ -15,19 +14,8 @@ import {
     updateApplication,
     type StoredApplication,
 } from "./store";
-import { applications } from "./tables";
 
-const RETRY_PERIOD_MS = 5 * MINUTE_MS;
 const OVERDUE_AFTER_MS = DAY_MS;
-
-/**
- * A job's retries end within `RETRY_PERIOD_MS`, and `requeuePendingMessages` then takes over. The
- * payload has no `userId` because a withdrawal must still be sent after the account's purge.
- */
-export const lenderDeliveryQueue = defineQueue<{ applicationId: string }>("lender-delivery", {
-    retryLimit: 6,
-    expireInSeconds: 30,
-});
 
 /** Returns undefined if the status, the consent or an account lock now forbids the delivery. */
 async function startDispatch(
@@ -101,6 +89,7 @@ export async function deliverPendingMessage(
 ): Promise<void> {
     const application = await findApplication(context, applicationId);
     if (!application?.pendingMessage) return;
+    await renewDeliveryLease(context, applicationId);
     const connection = await findPartnerConnection(context, application.lenderId);
     if (!connection) throw new Error(`Lender ${application.lenderId} has no partner endpoint`);
 
@@ -117,15 +106,4 @@ export async function deliverPendingMessage(
     await runInTransaction(context, (transaction) =>
         recordReply(transaction, application, reference),
     );
-}
-
-export async function requeuePendingMessages(context: Context): Promise<void> {
-    const cutoff = addMilliseconds(context.clock.now(), -RETRY_PERIOD_MS);
-    const payloads = await context.db
-        .select({ applicationId: applications.id })
-        .from(applications)
-        .where(and(isNotNull(applications.pendingMessage), lte(applications.updatedAt, cutoff)));
-    // The lower priority keeps one lender's backlog from delaying new submissions to the others.
-    for (const payload of payloads)
-        await enqueueJob(context, lenderDeliveryQueue, payload, { priority: -1 });
 }

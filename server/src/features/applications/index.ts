@@ -7,7 +7,8 @@ import { consentRevoked } from "../consents/events";
 import { accountLocked } from "../profile/events";
 import { decryptApplicant } from "./applicant";
 import { deleteExpiredApplicationData } from "./cleanup";
-import { deliverPendingMessage, lenderDeliveryQueue, requeuePendingMessages } from "./delivery";
+import { deliverPendingMessage } from "./delivery";
+import { lenderDeliveryQueue, requeuePendingMessages } from "./deliveryQueue";
 import { describeDocument } from "./documents";
 import { registerLenderRoutes } from "./lenderRoutes";
 import { registerApplicationRoutes, registerDocumentRoutes } from "./routes";
@@ -28,7 +29,7 @@ export const applicationsFeature: Feature = {
     },
     jobHandlers: [
         handleJobs(lenderDeliveryQueue, deliverPendingMessage, DELIVERY_CONCURRENCY),
-        scheduleJob("lender-delivery-requeue", "*/5 * * * *", requeuePendingMessages),
+        scheduleJob("lender-delivery-requeue", "* * * * *", requeuePendingMessages),
         scheduleJob("application-cleanup", "40 3 * * *", deleteExpiredApplicationData),
     ],
     eventHandlers: [

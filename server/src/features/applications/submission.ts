@@ -5,13 +5,12 @@ import type { DocumentType } from "@seedhi/core/api/lenders";
 import { DAY_MS } from "@seedhi/core/rules/calendar";
 import type { Context } from "../../context";
 import { createResourceOnce } from "../../platform/idempotency";
-import { enqueueJob } from "../../platform/jobs";
 import { consumeQuota, type QuotaLimit } from "../../platform/quota";
 import { grantConsent } from "../consents/service";
 import { checkEligibility } from "../offers/eligibility";
 import { getActiveUserForUpdate } from "../profile/users";
 import { encryptApplicant } from "./applicant";
-import { lenderDeliveryQueue } from "./delivery";
+import { queueDelivery } from "./deliveryQueue";
 import { deleteDocuments, listDocuments } from "./documents";
 import { upsertDraft } from "./drafts";
 import { prepareApplication } from "./preview";
@@ -71,7 +70,7 @@ async function createSubmission(
         encryptedApplicant: encryptApplicant(transaction, draft.id, applicant),
         pendingMessage: "application",
     });
-    await enqueueJob(transaction, lenderDeliveryQueue, { applicationId: draft.id });
+    await queueDelivery(transaction, draft.id);
     return draft.id;
 }
 

@@ -43,6 +43,8 @@ export const applications = pgTable(
         timeline: jsonb().$type<TimelineEntry[]>().notNull().default([]),
         /** The message that the lender has yet to acknowledge. */
         pendingMessage: text().$type<"application" | "withdrawal">(),
+        /** When the pending message is queued again, unless a job has renewed the lease. */
+        leaseExpiresAt: instantColumn(),
         /** Committed before the first delivery attempt. From then on the lender may hold the data. */
         dispatchedAt: instantColumn(),
         /** Set once the lender is known to hold the application. */
@@ -62,7 +64,7 @@ export const applications = pgTable(
             .on(table.userId, table.productId)
             .where(sql`${table.isOpen}`),
         index("applications_pending_index")
-            .on(table.updatedAt)
+            .on(table.leaseExpiresAt)
             .where(isNotNull(table.pendingMessage)),
         index("applications_flagged_index").on(table.flaggedAt).where(isNotNull(table.flag)),
     ],

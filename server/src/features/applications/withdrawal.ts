@@ -3,11 +3,10 @@ import { canWithdraw } from "@seedhi/core/rules/applicationStatus";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { runInTransaction } from "../../platform/database";
-import { enqueueJob } from "../../platform/jobs";
 import type { ConsentChange } from "../consents/events";
 import { revokeConsent } from "../consents/service";
 import { getActiveUserForUpdate } from "../profile/users";
-import { lenderDeliveryQueue } from "./delivery";
+import { queueDelivery } from "./deliveryQueue";
 import { deleteDocuments } from "./documents";
 import {
     getOwnApplication,
@@ -29,7 +28,7 @@ async function recordWithdrawal(
         ...(flag === "delivery_overdue" && { flag: null }),
     });
     await deleteDocuments(transaction, applicationId);
-    if (dispatchedAt) await enqueueJob(transaction, lenderDeliveryQueue, { applicationId });
+    if (dispatchedAt) await queueDelivery(transaction, applicationId);
     if (consentId) await revokeConsent(transaction, userId, consentId);
 }
 

@@ -8,14 +8,14 @@ import ErrorNotice from "../../../components/ErrorNotice";
 import { useIsUploading, type useSubmitApplication } from "../../../queries/applications";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
 
-interface SubmitDockProps {
+interface SubmitPanelProps {
     choice: ProductChoice;
     preview: ApplicationPreview;
     draft: Application | undefined;
     submission: ReturnType<typeof useSubmitApplication>;
 }
 
-export default function SubmitDock({ choice, preview, draft, submission }: SubmitDockProps) {
+export default function SubmitPanel({ choice, preview, draft, submission }: SubmitPanelProps) {
     const { t } = useTranslation("applications");
     const navigation = useAppNavigation();
     const isUploading = useIsUploading();
