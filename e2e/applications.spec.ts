@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { MAX_DOCUMENT_BYTES } from "@seedhi/core/api/applications";
 import { CONTROL_PATH, sendLenderStatus } from "@seedhi/dev-server/standIns/lender/control";
+import { addApplicationActions } from "@seedhi/dev-server/testing/applicationDriver";
 import { SAMPLE_PDF, SAMPLE_PNG } from "@seedhi/dev-server/testing/documentFixtures";
 import {
     NO_DOCUMENT_CARD,
@@ -8,14 +9,14 @@ import {
     openAppAsApplicant,
     openDeliveredApplication,
 } from "./applicationSteps";
-import { standInUrl } from "./support/addresses";
-import { findButton, findText, test } from "./support/app";
+import { apiUrl, standInUrl } from "./support/addresses";
+import { findButton, findField, findText, openAppAs, test } from "./support/app";
 import { checkScreen } from "./support/checkScreen";
 
 const DOCUMENT_CARD = { productId: "palar-everyday" };
 const CACHE_WRITE_DELAY_MS = 2000;
 
-const findStatus = (page, name) => page.getByRole("heading", { name, exact: true });
+const findHeading = (page, name) => page.getByRole("heading", { name, exact: true });
 
 async function openApplicationList(page) {
     await page.reload();
@@ -24,7 +25,7 @@ async function openApplicationList(page) {
         .locator("..")
         .getByRole("button")
         .click();
-    await expect(findStatus(page, "Applications")).toBeVisible();
+    await expect(findHeading(page, "Applications")).toBeVisible();
 }
 
 async function openDraft(page, choice, loginName) {
@@ -55,7 +56,7 @@ test("acceptance 5: four taps from Home's offer put a submitted application in A
     await page.getByRole("checkbox").click();
     await findButton(page, "Submit application").click();
 
-    await expect(findStatus(page, "Submitted")).toBeVisible();
+    await expect(findHeading(page, "Submitted")).toBeVisible();
     await checkScreen(page, "application-submitted");
     await openApplicationList(page);
     await expect(findButton(page, / Submitted /)).toBeVisible();
@@ -71,7 +72,7 @@ test("acceptance 6: the lender stand-in's approval updates the status and the ti
     await lenderPage.locator(`[id="${id}"]`).getByRole("button", { name: "approved" }).click();
 
     await page.bringToFront();
-    await expect(findStatus(page, "Approved")).toBeVisible();
+    await expect(findHeading(page, "Approved")).toBeVisible();
     await expect(findText(page, /^Approved\d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
     await checkScreen(page, "application-approved");
 });
@@ -90,7 +91,7 @@ test("a loan is submitted and tracked to disbursed", async ({ page }) => {
         ["disbursed", "Disbursed"],
     ]) {
         await sendLenderStatus(standInUrl, id, { status });
-        await expect(findStatus(page, label)).toBeVisible();
+        await expect(findHeading(page, label)).toBeVisible();
     }
     await checkScreen(page, "application-disbursed");
 });
@@ -130,9 +131,30 @@ test("an oversized file and a file of another format are refused with the reason
 test("a low chance leads to a better-suited card", async ({ page }) => {
     await openDraft(page, NO_DOCUMENT_CARD, "damaged");
     await expect(findText(page, "Your chance of approval is low")).toBeVisible();
+    await expect(findText(page, "A card that suits you better")).toBeVisible();
     await checkScreen(page, "apply-low-chance");
-    await findButton(page, "See that card").click();
-    await expect(findText(page, "Pre-qualified")).toBeVisible();
+    await findButton(page, /Pre-qualified/).click();
+    await findButton(page, "Apply for this card").click();
+    await expect(findText(page, "Draft saved")).toBeVisible();
+    await expect(findText(page, "Your chance of approval is low")).toBeHidden();
+});
+
+test("Apply asks for a missing income and then continues, on a small phone too", async ({
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await addApplicationActions(apiUrl, await openAppAs(page, "typical")).saveDraft(
+        NO_DOCUMENT_CARD,
+    );
+    await page.reload();
+    await findButton(page, / Draft /).click();
+    await findButton(page, "Add my income").click();
+    await findField(page, "Monthly income").fill("80,000");
+    await findButton(page, "Save and check").click();
+
+    await page.getByRole("checkbox").click();
+    await findButton(page, "Submit application").click();
+    await expect(findHeading(page, "Submitted")).toBeVisible();
 });
 
 test("discarding the only draft empties Applications", async ({ page }) => {
@@ -157,7 +179,7 @@ test("a rejection shows the lender's reason and a next step", async ({ page }) =
     await expect(findText(page, reason)).toBeVisible();
     await checkScreen(page, "application-rejected");
     await findButton(page, "Improve my score").click();
-    await expect(findStatus(page, "Credit score")).toBeVisible();
+    await expect(findHeading(page, "Credit score")).toBeVisible();
 });
 
 test("an approval after a withdrawal is explained", async ({ page }) => {
@@ -166,7 +188,7 @@ test("an approval after a withdrawal is explained", async ({ page }) => {
     await expect(page.getByRole("dialog")).toBeVisible();
     await checkScreen(page, "application-withdraw");
     await findButton(page, "Withdraw").click();
-    await expect(findStatus(page, "Withdrawn")).toBeVisible();
+    await expect(findHeading(page, "Withdrawn")).toBeVisible();
 
     await sendLenderStatus(standInUrl, id, { status: "approved" });
     await expect(findText(page, "went ahead although you had withdrawn")).toBeVisible();

@@ -37,6 +37,7 @@ CREATE TABLE "applications" (
 	"encrypted_applicant" "bytea",
 	"timeline" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"pending_message" text,
+	"lease_expires_at" timestamp with time zone,
 	"dispatched_at" timestamp with time zone,
 	"lender_ref" text,
 	"granted_amount" bigint,
@@ -460,7 +461,7 @@ CREATE INDEX "alerts_due_at_index" ON "alerts" USING btree ("due_at");--> statem
 CREATE INDEX "application_documents_user_id_index" ON "application_documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_open_per_product" ON "applications" USING btree ("user_id","product_id") WHERE "applications"."is_open";--> statement-breakpoint
-CREATE INDEX "applications_pending_index" ON "applications" USING btree ("updated_at") WHERE "applications"."pending_message" is not null;--> statement-breakpoint
+CREATE INDEX "applications_pending_index" ON "applications" USING btree ("lease_expires_at") WHERE "applications"."pending_message" is not null;--> statement-breakpoint
 CREATE INDEX "applications_flagged_index" ON "applications" USING btree ("flagged_at") WHERE "applications"."flag" is not null;--> statement-breakpoint
 CREATE INDEX "assistance_messages_application_id_sequence_index" ON "assistance_messages" USING btree ("application_id","sequence");--> statement-breakpoint
 CREATE INDEX "assistance_messages_user_id_index" ON "assistance_messages" USING btree ("user_id");--> statement-breakpoint

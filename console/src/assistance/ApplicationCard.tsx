@@ -10,7 +10,7 @@ function describeTerms(terms: NonNullable<SupportApplication["terms"]>): string 
     if (terms.kind === "card")
         return `Annual fee ${formatRupees(terms.keyFacts.annualFeeWithGst)} with GST`;
     const { amount, tenureMonths, aprPct, emi } = terms.quote;
-    return `${t("loanSize", { amount, count: tenureMonths })} · APR ${aprPct}% · EMI ${formatRupees(emi)}`;
+    return `${t("loanSize", { amount, count: tenureMonths })} at ${aprPct}% APR, with an EMI of ${formatRupees(emi)}`;
 }
 
 interface ApplicationCardProps {

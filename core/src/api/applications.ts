@@ -141,8 +141,6 @@ const previewSchema = productSummarySchema.extend({
     /** Changes whenever any of the above does. */
     termsVersion: z.string(),
     isApprovalUnlikely: z.boolean(),
-    /** A card with a better chance, when approval of this card is unlikely. */
-    alternative: productSummarySchema.pick({ productId: true, productName: true }).nullable(),
 });
 export type ApplicationPreview = z.output<typeof previewSchema>;
 

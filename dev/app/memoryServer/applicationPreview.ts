@@ -46,7 +46,6 @@ const cardPreview: ApplicationPreview = {
     ],
     termsVersion: "version-1",
     isApprovalUnlikely: false,
-    alternative: null,
 };
 
 const loanPreview: ApplicationPreview = {

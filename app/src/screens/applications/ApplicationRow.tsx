@@ -1,4 +1,4 @@
-import type { Application } from "@seedhi/core/api/applications";
+import type { Application, ApplicationStatus } from "@seedhi/core/api/applications";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,10 +6,20 @@ import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Card from "../../components/Card";
 import Icon from "../../components/Icon";
+import type { Tone } from "../../theme/colors";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 import { useDateFormat } from "../../utils/useDateFormat";
 import ProductHeading from "./ProductHeading";
-import { STATUS_TONES } from "./statusStyles";
+
+const STATUS_TONES: Record<ApplicationStatus, Tone> = {
+    draft: "muted",
+    submitted: "brand",
+    under_review: "warning",
+    approved: "positive",
+    disbursed: "positive",
+    rejected: "negative",
+    withdrawn: "muted",
+};
 
 interface ApplicationRowProps {
     application: Application;

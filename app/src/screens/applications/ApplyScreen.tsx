@@ -3,6 +3,7 @@ import { isApplicationOpen } from "@seedhi/core/rules/applicationStatus";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import Card from "../../components/Card";
 import DetailPage from "../../components/DetailPage";
 import IconButton from "../../components/IconButton";
@@ -18,10 +19,13 @@ import ApplicantSection from "./apply/ApplicantSection";
 import DiscardDraftButton from "./apply/DiscardDraftButton";
 import DocumentsSection from "./apply/DocumentsSection";
 import RiskNotices from "./apply/RiskNotices";
-import SubmitDock from "./apply/SubmitDock";
+import SubmitPanel from "./apply/SubmitPanel";
 import SummaryBadges from "./apply/SummaryBadges";
 import ProductHeading from "./ProductHeading";
 import TermsSection from "./TermsSection";
+
+// Below this, the consent text would fill the screen if it were docked.
+const MIN_HEIGHT_FOR_DOCK = 620;
 
 export default function ApplyScreen({
     route: { params: choice },
@@ -29,6 +33,7 @@ export default function ApplyScreen({
 }: ScreenProps<"Apply">) {
     const { t } = useTranslation("applications");
     const isFocused = useIsFocused();
+    const { height, fontScale } = useWindowDimensions();
     const previewQuery = useApplicationPreview(choice);
     const submission = useSubmitApplication();
     const { mutate: saveDraft, data: savedApplication } = useSaveDraft();
@@ -48,6 +53,16 @@ export default function ApplyScreen({
             navigation.replace("ApplicationDetail", { applicationId: submittedId, wasAlreadyOpen });
     }, [navigation, submittedId, isFocused, wasAlreadyOpen]);
 
+    const isDocked = height / fontScale >= MIN_HEIGHT_FOR_DOCK;
+    const submitPanel = previewQuery.data && (
+        <SubmitPanel
+            choice={choice}
+            preview={previewQuery.data}
+            draft={draft}
+            submission={submission}
+        />
+    );
+
     return (
         <DetailPage
             title={t("apply.title")}
@@ -62,16 +77,7 @@ export default function ApplyScreen({
                     />
                 )
             }
-            dock={
-                previewQuery.data && (
-                    <SubmitDock
-                        choice={choice}
-                        preview={previewQuery.data}
-                        draft={draft}
-                        submission={submission}
-                    />
-                )
-            }
+            dock={isDocked && submitPanel}
         >
             <QueryView query={previewQuery}>
                 {(preview) => (
@@ -98,6 +104,7 @@ export default function ApplyScreen({
                     </>
                 )}
             </QueryView>
+            {!isDocked && submitPanel}
             {draft && <DiscardDraftButton draftId={draft.id} />}
         </DetailPage>
     );

@@ -20,7 +20,9 @@ export default function ProductHeading({
     return (
         <View className="flex-row items-center gap-3">
             {product.category === "card" ? (
-                <CardArt card={{ id: product.productId }} width={64} />
+                <View className={isOnGradient ? "rounded-lg border border-white/40" : ""}>
+                    <CardArt card={{ id: product.productId }} width={64} />
+                </View>
             ) : (
                 <View className="h-10 w-16 items-center justify-center rounded-lg bg-brand-tint">
                     <Icon icon={HandCoins} tone="brand" size={22} />

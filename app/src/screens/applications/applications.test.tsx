@@ -95,9 +95,9 @@ describe("Apply", () => {
     });
 
     test("a low chance names a better-suited card", async () => {
-        const alternative = { productId: "konark-first-step", productName: "Konark First Step" };
-        await openApply(CARD, { isApprovalUnlikely: true, alternative });
-        expect(screen.getByText(/^Konark First Step suits you better/)).toBeVisible();
+        await openApply({ productId: "konark-reserve" }, { isApprovalUnlikely: true });
+        await screen.findByText("A card that suits you better");
+        expect(screen.getByRole("button", { name: /Nilgiri Cashback/ })).toBeVisible();
     });
 
     test("a missing income is asked for in place of the consent", async () => {

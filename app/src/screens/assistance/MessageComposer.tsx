@@ -22,7 +22,7 @@ export default function MessageComposer({ applicationId }: MessageComposerProps)
         <>
             <ErrorNotice error={error} />
             <FieldFrame errorCause={errorCause === "required" ? undefined : errorCause}>
-                <View className="flex-row items-end gap-2">
+                <View className="flex-row items-center gap-2">
                     <View
                         className={`max-h-32 min-h-14 flex-1 flex-row rounded-2xl border px-4 ${isFocused ? "border-brand" : "border-field"}`}
                     >

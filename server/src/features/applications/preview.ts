@@ -10,7 +10,6 @@ import { getCardKeyFacts } from "../cards/service";
 import { getProduct, type Product } from "../lenders/products";
 import { quoteLoan } from "../loans/quote";
 import { checkEligibility } from "../offers/eligibility";
-import { getOffersOverview } from "../offers/overview";
 import { buildApplicant, listSharedFields } from "./applicant";
 
 async function getTerms(
@@ -54,11 +53,6 @@ export async function prepareApplication(context: Context, userId: string, choic
 
 export type PreparedApplication = Awaited<ReturnType<typeof prepareApplication>>;
 
-async function findLikelierCard(context: Context, userId: string) {
-    const { offers } = await getOffersOverview(context, userId);
-    return offers.find(({ category, chance }) => category === "card" && chance !== "low") ?? null;
-}
-
 export async function previewApplication(
     context: Context,
     userId: string,
@@ -73,7 +67,6 @@ export async function previewApplication(
     const { status, chance } = await checkEligibility(context, userId, product.id, quote);
     const isApprovalUnlikely =
         status === "not_eligible" || (chance === "low" && status !== "pre_approved");
-    const needsAlternative = isApprovalUnlikely && product.category === "card";
 
     return {
         ...prepared,
@@ -85,6 +78,5 @@ export async function previewApplication(
         requiredDocuments: product.requiredDocuments,
         applicant: { ...applicantDetails, maskedPan: maskPan(pan) },
         isApprovalUnlikely,
-        alternative: needsAlternative ? await findLikelierCard(context, userId) : null,
     };
 }

@@ -13,7 +13,7 @@ export default function StatusCard({ application }: StatusCardProps) {
     const { t } = useTranslation("applications");
     const { status, category, lenderRef } = application;
     const isSuccessful = status === "approved" || status === "disbursed";
-    const amount = application.grantedAmount ?? application.amount;
+    const amount = (isSuccessful ? application.grantedAmount : null) ?? application.amount;
 
     return (
         <GradientCard variant={isSuccessful ? "blue" : "navy"} className="gap-4">

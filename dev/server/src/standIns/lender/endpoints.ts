@@ -47,7 +47,7 @@ export function registerLenderEndpoints(
         if (record.isWithdrawn && !record.submission) return reply.status(410).send({});
 
         record.submission ??= submission;
-        record.reference ??= `REF-${params.applicationId.slice(0, 8).toUpperCase()}`;
+        record.reference ??= `APP-${params.applicationId.slice(0, 8).toUpperCase()}`;
         return { reference: record.reference };
     });
 
