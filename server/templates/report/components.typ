@@ -2,10 +2,13 @@
 
 #let long-word = regex("\S{24,}")
 #let clusters-per-chunk = 12
+// In Gurmukhi, Tamil and Kannada a cluster ends at a virama, which is inside a conjunct.
+#let break-after-virama = regex("[\u{0A4D}\u{0BCD}\u{0CCD}]\u{200B}")
 
 // Typst lets a word overflow its column, so external text gets zero-width break opportunities.
 #let break-long-words(value) = value.replace(long-word, match => {
-  match.text.clusters().chunks(clusters-per-chunk).map(array.join).join("\u{200B}")
+  let chunks = match.text.clusters().chunks(clusters-per-chunk).map(array.join)
+  chunks.join("\u{200B}").replace(break-after-virama, pair => pair.text.first())
 })
 
 #let format-optional(value) = if value == none { "–" } else { value }
