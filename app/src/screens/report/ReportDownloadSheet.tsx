@@ -40,7 +40,7 @@ export default function ReportDownloadSheet({
     }
 
     return (
-        <Sheet title={t("title")} isOpen={isOpen} onClose={closeSheet}>
+        <Sheet title={t("title")} isOpen={isOpen} onClose={closeSheet} isDraggedByHandleOnly>
             <AppText tone="muted">{t("contents")}</AppText>
             <PickerField
                 label={t("language")}
