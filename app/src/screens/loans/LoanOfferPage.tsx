@@ -8,12 +8,15 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
 import Card from "../../components/Card";
 import DetailPage from "../../components/DetailPage";
 import Section from "../../components/Section";
 import StatTile from "../../components/StatTile";
 import TextField from "../../components/TextField";
+import { useAppNavigation } from "../../utils/useAppNavigation";
 import EligibilityPanel from "../offers/EligibilityPanel";
+import { useRunWhenSignedIn } from "../shared/useRunWhenSignedIn";
 import LoanBadges from "./LoanBadges";
 import LoanFacts from "./LoanFacts";
 import QuoteHero from "./QuoteHero";
@@ -36,14 +39,26 @@ export default function LoanOfferPage({
     currentLoan,
 }: LoanOfferPageProps) {
     const { t } = useTranslation(["loans", "offers"]);
+    const navigation = useAppNavigation();
+    const runWhenSignedIn = useRunWhenSignedIn();
     const { terms, lender } = product;
     const { size, getFieldProps } = useLoanSizeInput(terms, initialSize);
     const evaluation = size && inputs && evaluateLoan(terms, size, inputs);
     const quote = size ? (evaluation?.quote ?? buildLoanQuote(terms, size)) : undefined;
     const isRateEstimated = !quote?.offerId && terms.minRatePct < terms.maxRatePct;
 
+    const openApplication = () => navigation.navigate("Apply", { productId: product.id, ...size });
+    const dock = (
+        <Button
+            label={t("offer.apply")}
+            isDisabled={!size}
+            requiresNetwork
+            onPress={() => runWhenSignedIn(openApplication)}
+        />
+    );
+
     return (
-        <DetailPage title={lender.name}>
+        <DetailPage title={lender.name} dock={dock}>
             <QuoteHero productName={product.name} quote={quote} />
             <View className="flex-row gap-3">
                 <View className="flex-1">

@@ -14,6 +14,7 @@ import TabHeader from "../../components/TabHeader";
 import type { ScreenProps } from "../../navigation/types";
 import { useLoanProducts } from "../../queries/loans";
 import { PAGE_CONTENT_STYLE } from "../../theme/layout";
+import ApplicationsEntry from "../applications/ApplicationsEntry";
 import HeaderActions from "../shared/HeaderActions";
 import { useRunWhenSignedIn } from "../shared/useRunWhenSignedIn";
 import CategoryHero from "./CategoryHero";
@@ -54,6 +55,7 @@ export default function LoansScreen({ navigation }: ScreenProps<"Loans">) {
                             runWhenSignedIn(() => navigation.navigate("LoanRequest", { category }))
                         }
                     />
+                    <ApplicationsEntry />
                     <Section title={t("hub.listTitle")} />
                 </>
             )}

@@ -2,12 +2,13 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 import ListRow from "../../components/ListRow";
 import Section from "../../components/Section";
+import { useApplications } from "../../queries/applications";
 import { useRankedCards } from "../../queries/cards";
 import { useOffers } from "../../queries/offers";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 import MissingInputRow from "./MissingInputRow";
 import OfferRow from "./OfferRow";
-import { rankOffers } from "./rankOffers";
+import { rankOffers, type RankedOffer } from "./rankOffers";
 
 const MAX_OFFER_COUNT = 2;
 
@@ -16,12 +17,22 @@ export default function HomeOffersSection() {
     const navigation = useAppNavigation();
     const overview = useOffers().data;
     const rankedCards = useRankedCards().data;
+    const applications = useApplications().data?.applications ?? [];
     if (!overview || !rankedCards) return null;
 
-    // While an input is missing only secured cards can pre-qualify, and they are rarely the best.
     const { missingInput } = overview;
+    const appliedProductIds = applications
+        .filter(({ status }) => status !== "draft" && status !== "withdrawn")
+        .map(({ productId }) => productId);
+
+    function isFeatured({ productId, firmOffer, card }: RankedOffer): boolean {
+        if (appliedProductIds.includes(productId)) return false;
+        // While an input is missing only secured cards pre-qualify, and they are rarely the best.
+        return firmOffer !== null || (!missingInput && !card?.audience);
+    }
+
     const offers = rankOffers(overview.offers, rankedCards)
-        .filter(({ firmOffer, card }) => firmOffer !== null || (!missingInput && !card?.audience))
+        .filter(isFeatured)
         .slice(0, MAX_OFFER_COUNT);
     const openOffers = () => navigation.navigate("Offers");
 

@@ -1,5 +1,6 @@
 import { getIncomeEndpoint, getOffersEndpoint, saveIncomeEndpoint } from "@seedhi/core/api/offers";
 import { fixedIncome, fixedOffer } from "@seedhi/dev-app/memoryServer/offers";
+import { fixedScore } from "@seedhi/dev-app/memoryServer/score";
 import {
     fillField,
     openScreen,
@@ -124,4 +125,35 @@ test.each([
     await openScreen("Offers");
     await pressControl("Almost · 1", "radio");
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+describe("the simulator", () => {
+    const scoreNearMiss = buildNearMiss({ rule: "score", actual: 720, min: 750 });
+
+    async function simulatePayment(overview, amountText) {
+        const device = await renderWithOffers(overview);
+        await openScreen("Simulator", { snapshotId: fixedScore.snapshotId });
+        await fillField("Amount to pay", amountText);
+        return device;
+    }
+
+    test("names a card only while the projected range reaches its minimum", async () => {
+        await simulatePayment({ unmatchedCards: [scoreNearMiss] }, "70,000");
+        expect(await screen.findByText("Could bring 1 card within reach")).toBeVisible();
+        await fillField("Amount to pay", "1,000");
+        expect(screen.queryByText(/within reach/)).toBeNull();
+    });
+
+    test("makes no request for a new range", async () => {
+        const { server } = await simulatePayment({ unmatchedCards: [scoreNearMiss] }, "1,000");
+        await fillField("Amount to pay", "70,000");
+        await screen.findByText(/within reach/);
+        expect(server.listRequests(getOffersEndpoint)).toHaveLength(1);
+    });
+
+    test("warns of an offer that the low end of the range would lose", async () => {
+        await simulatePayment({ offers: [{ ...fixedOffer, minScore: 715 }] }, "1,000");
+        await pressControl("New card", "checkbox");
+        expect(await screen.findByText("You could lose 1 pre-qualified card.")).toBeVisible();
+    });
 });

@@ -1,6 +1,7 @@
 import { buildAccount, buildEnquiry, buildReport } from "@seedhi/dev-server/testing/reportFixtures";
 import { describe, expect, test } from "vitest";
 import { buildApplicant, findMissingInput } from "./applicant";
+import { buildEmiDeclaration } from "./existingEmis";
 
 const TODAY = "2027-01-08";
 
@@ -12,12 +13,11 @@ function getCredit(report, today = TODAY) {
     return buildApplicant({ report: buildReport(report) }, today).credit;
 }
 
-function buildDeclaredApplicant(accounts, existingEmis, loanEmis) {
+function buildDeclaredApplicant(accounts, existingEmis, earlierLoans) {
     const declaration = {
         monthlyIncome: 80_000_00,
         employmentType: "salaried",
-        existingEmis,
-        loanEmis,
+        ...buildEmiDeclaration(existingEmis, earlierLoans, "2026-11-01"),
     };
     return buildApplicant({ report: buildReport({ accounts }), declaration }, TODAY);
 }
@@ -54,24 +54,32 @@ describe("existing EMIs", () => {
     const carLoan = buildLoan("car", 8_000_00);
 
     test("are the declared total when it is above the report's", () => {
-        expect(buildDeclaredApplicant([carLoan], 10_000_00, { car: 8_000_00 }).existingEmis).toBe(
+        expect(buildDeclaredApplicant([carLoan], 10_000_00, [carLoan]).existingEmis).toBe(
             10_000_00,
         );
     });
 
     test("are never below the report's total", () => {
-        expect(buildDeclaredApplicant([carLoan], 0, { car: 8_000_00 }).existingEmis).toBe(8_000_00);
+        expect(buildDeclaredApplicant([carLoan], 0, [carLoan]).existingEmis).toBe(8_000_00);
     });
 
     test("rise with a loan opened after the declaration", () => {
-        expect(buildDeclaredApplicant([carLoan], 2_000_00, {}).existingEmis).toBe(10_000_00);
+        const accounts = [{ ...carLoan, openedOn: "2026-11-20" }];
+        expect(buildDeclaredApplicant(accounts, 2_000_00, []).existingEmis).toBe(10_000_00);
+    });
+
+    test("count an older loan once when its report arrives after the declaration", () => {
+        expect(buildDeclaredApplicant([carLoan], 10_000_00, []).existingEmis).toBe(10_000_00);
+    });
+
+    test("do not change when another bureau reports the same loan under another key", () => {
+        const accounts = [{ ...carLoan, key: "other-key" }];
+        expect(buildDeclaredApplicant(accounts, 10_000_00, [carLoan]).existingEmis).toBe(10_000_00);
     });
 
     test("fall with a loan closed after the declaration", () => {
         const accounts = [{ ...carLoan, isOpen: false }];
-        expect(buildDeclaredApplicant(accounts, 10_000_00, { car: 8_000_00 }).existingEmis).toBe(
-            2_000_00,
-        );
+        expect(buildDeclaredApplicant(accounts, 10_000_00, [carLoan]).existingEmis).toBe(2_000_00);
     });
 
     test("leave out cards and guaranteed loans", () => {
@@ -79,19 +87,17 @@ describe("existing EMIs", () => {
             buildAccount(),
             buildLoan("guaranteed", 9_000_00, { ownership: "guarantor" }),
         ];
-        expect(buildDeclaredApplicant(accounts, 0, {}).existingEmis).toBe(0);
+        expect(buildDeclaredApplicant(accounts, 0, []).existingEmis).toBe(0);
     });
 
     test("are unknown when a new loan reports no EMI", () => {
-        const applicant = buildDeclaredApplicant([buildLoan("gold", null)], 5_000_00, {});
+        const applicant = buildDeclaredApplicant([buildLoan("gold", null)], 5_000_00, []);
         expect(applicant.existingEmis).toBeNull();
         expect(findMissingInput(applicant)).toBe("emis");
     });
 
     test("are known once a declaration covers that loan", () => {
-        expect(
-            buildDeclaredApplicant([buildLoan("gold", null)], 5_000_00, { gold: null })
-                .existingEmis,
-        ).toBe(5_000_00);
+        const accounts = [buildLoan("gold", null)];
+        expect(buildDeclaredApplicant(accounts, 5_000_00, accounts).existingEmis).toBe(5_000_00);
     });
 });

@@ -13,7 +13,7 @@ import { isLateMonth } from "../score/paymentHistory";
 import {
     calculateExistingEmis,
     countMissingEmis,
-    getLoanEmis,
+    listOwnLoans,
     type EmiDeclaration,
 } from "./existingEmis";
 
@@ -64,9 +64,9 @@ function summarizeCredit(report: CreditReport, today: CalendarDate): Applicant["
 }
 
 function findExistingEmis({ accounts }: CreditReport, declaration: EmiDeclaration | undefined) {
-    const loanEmis = getLoanEmis(accounts);
-    if (!declaration || countMissingEmis(loanEmis, declaration) > 0) return null;
-    return calculateExistingEmis(loanEmis, declaration);
+    const loans = listOwnLoans(accounts);
+    if (!declaration || countMissingEmis(loans, declaration) > 0) return null;
+    return calculateExistingEmis(loans, declaration);
 }
 
 export function buildApplicant(

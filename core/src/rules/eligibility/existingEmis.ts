@@ -1,47 +1,65 @@
 import type { CreditAccount } from "../../api/creditReport";
+import type { CalendarDate } from "../calendar";
 import { sumAmounts, type Paise } from "../money";
 
-/** The EMI of each open loan by account key. Null where the lender reported none. */
-export type LoanEmis = Record<string, Paise | null>;
-
-/** The total that the user declared, and the loans that the report showed at the time. */
+/** The total that the user declared, and what the report showed at the time. */
 export interface EmiDeclaration {
     existingEmis: Paise;
-    loanEmis: LoanEmis;
+    declaredOn: CalendarDate;
+    reportedEmis: Paise;
+    reportedLoanKeys: string[];
 }
 
-function isRepaidByUser({ isOpen, group, ownership }: CreditAccount): boolean {
-    const isCard = group === "credit_card" || group === "card_like";
-    return isOpen && !isCard && ownership !== "guarantor";
+/** The open loans that the user repays, which leaves out those that they only guarantee. */
+export function listOwnLoans(accounts: readonly CreditAccount[]): CreditAccount[] {
+    return accounts.filter(({ isOpen, group, ownership }) => {
+        const isCard = group === "credit_card" || group === "card_like";
+        return isOpen && !isCard && ownership !== "guarantor";
+    });
 }
 
-export function getLoanEmis(accounts: readonly CreditAccount[]): LoanEmis {
-    return Object.fromEntries(accounts.filter(isRepaidByUser).map(({ key, emi }) => [key, emi]));
+export function sumEmis(loans: CreditAccount[]): Paise {
+    return sumAmounts(loans.map(({ emi }) => emi ?? 0));
 }
 
-/** Totals the EMIs in `loanEmis`, leaving out the loans in `excludedLoans`. */
-export function sumLoanEmis(loanEmis: LoanEmis, excludedLoans: LoanEmis = {}): Paise {
-    return sumAmounts(
-        Object.entries(loanEmis).map(([key, emi]) => (key in excludedLoans ? 0 : (emi ?? 0))),
-    );
+export function buildEmiDeclaration(
+    existingEmis: Paise,
+    loans: CreditAccount[],
+    declaredOn: CalendarDate,
+): EmiDeclaration {
+    return {
+        existingEmis,
+        declaredOn,
+        reportedEmis: sumEmis(loans),
+        reportedLoanKeys: loans.map(({ key }) => key),
+    };
 }
 
-/** Counts the loans with no reported EMI that the declaration does not cover. */
+/** Counts the loans with no reported EMI that the user has not been asked about. */
 export function countMissingEmis(
-    loanEmis: LoanEmis,
+    loans: CreditAccount[],
     declaration: EmiDeclaration | undefined,
 ): number {
-    const declaredLoans = declaration?.loanEmis ?? {};
-    return Object.entries(loanEmis).filter(([key, emi]) => emi === null && !(key in declaredLoans))
-        .length;
+    return loans.filter(
+        ({ key, emi }) => emi === null && !declaration?.reportedLoanKeys.includes(key),
+    ).length;
+}
+
+/** An older loan that reaches the report late is already part of the declared total. */
+function wasOpenedSince(
+    { key, openedOn }: CreditAccount,
+    { declaredOn, reportedLoanKeys }: EmiDeclaration,
+): boolean {
+    return !reportedLoanKeys.includes(key) && (openedOn === null || openedOn >= declaredOn);
 }
 
 /**
  * Adjusts the declared total for loans opened or closed since. Lenders read the report, so the
  * result is never below the reported total.
  */
-export function calculateExistingEmis(loanEmis: LoanEmis, declaration: EmiDeclaration): Paise {
-    const openedEmis = sumLoanEmis(loanEmis, declaration.loanEmis);
-    const closedEmis = sumLoanEmis(declaration.loanEmis, loanEmis);
-    return Math.max(sumLoanEmis(loanEmis), declaration.existingEmis + openedEmis - closedEmis);
+export function calculateExistingEmis(loans: CreditAccount[], declaration: EmiDeclaration): Paise {
+    const reportedEmis = sumEmis(loans);
+    const openedEmis = sumEmis(loans.filter((loan) => wasOpenedSince(loan, declaration)));
+    const closedEmis = Math.max(0, declaration.reportedEmis + openedEmis - reportedEmis);
+    return Math.max(reportedEmis, declaration.existingEmis + openedEmis - closedEmis);
 }

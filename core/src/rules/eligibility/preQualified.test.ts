@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { addCalendarDays } from "../calendar";
 import { buildApplicant } from "./applicant";
 import { evaluateEligibility } from "./evaluate";
+import { buildEmiDeclaration } from "./existingEmis";
 
 const TODAY = "2027-01-08";
 
@@ -56,7 +57,7 @@ function evaluatePerson(policy, person) {
     const sources = {
         profile: { dob: `${2026 - person.age}-06-01`, pincode: "560001" },
         declaration: person.income
-            ? { ...person.income, existingEmis: 0, loanEmis: {} }
+            ? { ...person.income, ...buildEmiDeclaration(0, [], TODAY) }
             : undefined,
         report: buildReport({
             score: person.score,

@@ -1,12 +1,14 @@
+import type { CreditAccount } from "@seedhi/core/api/creditReport";
 import type { RequestOf } from "@seedhi/core/api/endpoint";
 import type { IncomeOverview, IncomeProfile, saveIncomeEndpoint } from "@seedhi/core/api/offers";
+import { getIndianDate } from "@seedhi/core/rules/calendar";
 import type { IncomeDeclaration } from "@seedhi/core/rules/eligibility/applicant";
 import {
+    buildEmiDeclaration,
     calculateExistingEmis,
     countMissingEmis,
-    getLoanEmis,
-    sumLoanEmis,
-    type LoanEmis,
+    listOwnLoans,
+    sumEmis,
 } from "@seedhi/core/rules/eligibility/existingEmis";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
@@ -37,22 +39,22 @@ export async function findDeclaration(
     return row && decryptDeclaration(context, row);
 }
 
-async function readLoanEmis(context: Context, userId: string): Promise<LoanEmis> {
+async function listReportedLoans(context: Context, userId: string): Promise<CreditAccount[]> {
     const snapshot = await findLatestSnapshot(context, userId);
-    return getLoanEmis(snapshot?.report.accounts ?? []);
+    return listOwnLoans(snapshot?.report.accounts ?? []);
 }
 
 export async function getIncomeOverview(context: Context, userId: string): Promise<IncomeOverview> {
     const declaration = await findDeclaration(context, userId);
-    const loanEmis = await readLoanEmis(context, userId);
+    const loans = await listReportedLoans(context, userId);
     const reportFigures = {
-        reportedEmis: sumLoanEmis(loanEmis),
-        missingEmiCount: countMissingEmis(loanEmis, declaration),
+        reportedEmis: sumEmis(loans),
+        missingEmiCount: countMissingEmis(loans, declaration),
     };
     if (!declaration) return { ...reportFigures, profile: null };
 
     const { monthlyIncome, employmentType, employerName, businessYears } = declaration;
-    const existingEmis = calculateExistingEmis(loanEmis, declaration);
+    const existingEmis = calculateExistingEmis(loans, declaration);
     return {
         ...reportFigures,
         profile: { monthlyIncome, employmentType, existingEmis, employerName, businessYears },
@@ -75,23 +77,24 @@ export function saveIncome(
     const { employmentType, employerName = null, businessYears = null } = input;
     return runInTransaction(context, async (transaction) => {
         await getActiveUserForUpdate(transaction, userId);
+        const loans = await listReportedLoans(transaction, userId);
         const declaration: IncomeDeclaration = {
             ...input,
+            ...buildEmiDeclaration(input.existingEmis, loans, getIndianDate(context.clock.now())),
             employerName: employmentType === "salaried" ? employerName : null,
             businessYears: employmentType === "self_employed" ? businessYears : null,
-            loanEmis: await readLoanEmis(transaction, userId),
         };
-        const values = {
-            encryptedDeclaration: context.cipher.encrypt(
-                JSON.stringify(declaration),
-                `income:${userId}`,
-            ),
-            declaredAt: context.clock.now(),
-        };
+        const encryptedDeclaration = context.cipher.encrypt(
+            JSON.stringify(declaration),
+            `income:${userId}`,
+        );
         await transaction.db
             .insert(incomeDeclarations)
-            .values({ userId, ...values })
-            .onConflictDoUpdate({ target: incomeDeclarations.userId, set: values });
+            .values({ userId, encryptedDeclaration })
+            .onConflictDoUpdate({
+                target: incomeDeclarations.userId,
+                set: { encryptedDeclaration },
+            });
         return getIncomeOverview(transaction, userId);
     });
 }

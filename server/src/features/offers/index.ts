@@ -42,10 +42,7 @@ export const offersFeature: Feature = {
             table: incomeDeclarations,
             matchUser: (userId) => eq(incomeDeclarations.userId, userId),
             retention: null,
-            exportRow: (context, row) => ({
-                ...decryptDeclaration(context, row),
-                declaredAt: row.declaredAt,
-            }),
+            exportRow: decryptDeclaration,
         }),
         defineUserData({
             table: firmOffers,

@@ -6,7 +6,6 @@ import { userIdColumn } from "../profile/tables";
 export const incomeDeclarations = pgTable("income_declarations", {
     userId: userIdColumn().primaryKey(),
     encryptedDeclaration: bytesColumn().notNull(),
-    declaredAt: instantColumn().notNull(),
 });
 
 /** Offers that a lender sent. Pre-qualified offers are not stored: each request computes them. */
