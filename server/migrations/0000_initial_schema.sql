@@ -264,8 +264,7 @@ CREATE TABLE "firm_offers" (
 --> statement-breakpoint
 CREATE TABLE "income_declarations" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"encrypted_declaration" "bytea" NOT NULL,
-	"declared_at" timestamp with time zone NOT NULL
+	"encrypted_declaration" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "charges" (

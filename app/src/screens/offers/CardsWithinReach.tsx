@@ -1,9 +1,11 @@
 import { listCardsWithinReach, listOffersAtRisk } from "@seedhi/core/rules/eligibility/nearMisses";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CreditCard from "lucide-react-native/icons/credit-card";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import AppText from "../../components/AppText";
+import Button from "../../components/Button";
 import Icon from "../../components/Icon";
 import ListRow from "../../components/ListRow";
 import Notice from "../../components/Notice";
@@ -14,7 +16,7 @@ import CardArt from "../cards/CardArt";
 import { formatWorth } from "../cards/formatWorth";
 import { joinRankedCards } from "./rankOffers";
 
-const MAX_CARD_COUNT = 2;
+const COLLAPSED_CARD_COUNT = 2;
 
 interface CardsWithinReachProps {
     projectedLow: number;
@@ -27,6 +29,7 @@ export default function CardsWithinReach({ projectedLow, projectedHigh }: CardsW
     const navigation = useAppNavigation();
     const overview = useOffers({ staleTime: Infinity }).data;
     const rankedCards = useRankedCards().data;
+    const [isExpanded, setIsExpanded] = useState(false);
     if (!overview || !rankedCards) return null;
 
     if (overview.missingInput === "income") {
@@ -50,12 +53,16 @@ export default function CardsWithinReach({ projectedLow, projectedHigh }: CardsW
         rankedCards,
     );
     if (reachableCards.length === 0) return null;
+
+    const visibleCards = isExpanded
+        ? reachableCards
+        : reachableCards.slice(0, COLLAPSED_CARD_COUNT);
     return (
         <View className="rounded-2xl bg-positive-tint px-4 pb-2 pt-3">
             <AppText variant="label" tone="positive">
                 {t("reach.title", { count: reachableCards.length })}
             </AppText>
-            {reachableCards.slice(0, MAX_CARD_COUNT).map(({ card, minScore }) => (
+            {visibleCards.map(({ card, minScore }) => (
                 <Pressable
                     key={card.id}
                     role="button"
@@ -72,6 +79,13 @@ export default function CardsWithinReach({ projectedLow, projectedHigh }: CardsW
                     <Icon icon={ChevronRight} tone="muted" />
                 </Pressable>
             ))}
+            {visibleCards.length < reachableCards.length && (
+                <Button
+                    variant="text"
+                    label={t("reach.showAll")}
+                    onPress={() => setIsExpanded(true)}
+                />
+            )}
         </View>
     );
 }

@@ -15,7 +15,8 @@ interface ChanceMeterProps {
 export default function ChanceMeter({ eligibility }: ChanceMeterProps) {
     const { t } = useTranslation("offers");
     const { status, chance, foirPct, newEmi } = eligibility;
-    if (!chance || status === "pre_approved" || status === "not_eligible") return null;
+    const contradictsLender = status === "not_eligible" && chance !== "low";
+    if (!chance || status === "pre_approved" || contradictsLender) return null;
 
     const tone = CHANCE_TONES[chance];
     const { minScore, maxFoirPct } = chance === "low" ? MEDIUM_CHANCE_BAND : HIGH_CHANCE_BAND;

@@ -10,6 +10,7 @@ import Chip from "../../components/Chip";
 import ChipRow from "../../components/ChipRow";
 import EmptyState from "../../components/EmptyState";
 import type { RankedCard } from "../../queries/cards";
+import { useSpendProfile } from "../../queries/spendProfile";
 import { PAGE_CONTENT_STYLE } from "../../theme/layout";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 import MissingInputRow from "./MissingInputRow";
@@ -28,6 +29,7 @@ interface OfferListProps {
 export default function OfferList({ overview, rankedCards }: OfferListProps) {
     const { t } = useTranslation("offers");
     const navigation = useAppNavigation();
+    const { isDefault } = useSpendProfile();
     const [groupName, setGroupName] = useState<GroupName>("offers");
 
     const unmatchedCards = joinRankedCards(overview.unmatchedCards, rankedCards);
@@ -51,6 +53,7 @@ export default function OfferList({ overview, rankedCards }: OfferListProps) {
                 ))}
             </ChipRow>
             <AppText variant="meta" tone="muted">
+                {t(isDefault ? "groups.typicalOrder" : "groups.ownOrder")}{" "}
                 {t(`groups.${groupName}.description`)}
             </AppText>
         </View>
