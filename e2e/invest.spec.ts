@@ -55,6 +55,17 @@ test("a paid order becomes a holding that stays readable offline", async ({ page
     await expect(findText(page, "You’re offline")).toBeVisible();
 });
 
+test("a bond lists its payouts for the typed amount", async ({ page }) => {
+    await openAppAsGuest(page);
+    await findButton(page, /^Invest Up to/).click();
+    await findButton(page, /^Kanak Gold Loans/).click();
+    await findField(page, "Amount to invest").fill("1,20,000");
+    await checkScreen(page, "bond");
+    await findButton(page, "See all 24 payouts").click();
+    await expect(page.getByRole("dialog").getByText("₹1,325", { exact: true })).toHaveCount(23);
+    await checkScreen(page, "payouts");
+});
+
 test("an order that the partner cannot fill is refunded", async ({ page }) => {
     await reviewBondOrder(page, "11 lakh");
     await completeCheckout(findButton(page, "Pay ₹11,00,000"), "Pay");

@@ -1,10 +1,11 @@
 import type { BillPayment } from "@seedhi/core/api/bills";
 import { useTranslation } from "react-i18next";
-import PendingPage from "../../components/PendingPage";
+import QueryView from "../../components/QueryView";
 import type { ScreenProps } from "../../navigation/types";
 import { useBiller } from "../../queries/bills";
 import { useCheckout } from "../../queries/payments";
 import BillForm from "./BillForm";
+import BillPage from "./BillPage";
 
 export default function BillScreen({ route, navigation }: ScreenProps<"Bill">) {
     const { t } = useTranslation("bills");
@@ -17,7 +18,13 @@ export default function BillScreen({ route, navigation }: ScreenProps<"Bill">) {
         checkout.mutate(payment.charge);
     }
 
-    if (!billerQuery.data) return <PendingPage title={t("title")} query={billerQuery} />;
+    if (!billerQuery.data) {
+        return (
+            <BillPage title={t("title")}>
+                <QueryView query={billerQuery}>{() => null}</QueryView>
+            </BillPage>
+        );
+    }
     return (
         <BillForm
             key={JSON.stringify(route.params)}

@@ -2,6 +2,7 @@ import {
     fetchBillEndpoint,
     getBillerEndpoint,
     getPaymentEndpoint,
+    listPaymentsEndpoint,
     payBillEndpoint,
 } from "@seedhi/core/api/bills";
 import { ApiError } from "@seedhi/core/api/errors";
@@ -96,6 +97,23 @@ describe("Bill Pay", () => {
         await openScreen("Receipt", { paymentId: fixedPendingPayment.id });
         await pressControl("Open payment page");
         expect(await screen.findByText(/The payment page isn’t answering/)).toBeVisible();
+    });
+
+    test("the history loads its next page at the end of the list", async () => {
+        const device = createTestDevice();
+        const olderPayment = {
+            ...fixedPendingPayment,
+            id: fixedQuote.id,
+            accountRef: "0099887766",
+        };
+        device.server.setHandler(listPaymentsEndpoint, ({ query }) =>
+            query.cursor
+                ? { items: [olderPayment], nextCursor: null }
+                : { items: [fixedPendingPayment], nextCursor: fixedPendingPayment.id },
+        );
+        await renderSignedInApp(device);
+        await openScreen("PaymentHistory");
+        expect(await screen.findByText("0099887766")).toBeOnTheScreen();
     });
 
     test.each(["PaymentHistory", "Rewards"])("a row of %s opens its receipt", async (routeName) => {

@@ -27,7 +27,8 @@ export async function searchBillers({ db }: Context, text: string): Promise<Bill
     const words = splitSearchWords(text);
     if (words.length === 0) return [];
 
-    const searchedText = sql`concat_ws(' ', ${billers.name}, ${billers.region}, ${billers.category})`;
+    // Case folding is faster in the C collation, and Indian scripts have no case.
+    const searchedText = sql`concat_ws(' ', ${billers.name}, ${billers.region}, ${billers.category}) collate "C"`;
     return db
         .select(billerSummaryColumns)
         .from(billers)

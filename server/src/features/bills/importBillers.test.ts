@@ -1,3 +1,4 @@
+import { join } from "node:path";
 import { getBillerEndpoint } from "@seedhi/core/api/bills";
 import { startTestServer } from "@seedhi/dev-server/testing/testServer";
 import { expect, test } from "vitest";
@@ -56,4 +57,9 @@ test.each([
     [{ field2_label: "Mobile" }, "field2_type: is required"],
 ])("a row with %j is refused", async (overrides, expectedMessage) => {
     await expect(importBiller(overrides)).rejects.toThrow(expectedMessage);
+});
+
+test("the documented example imports", async () => {
+    const examplePath = join(import.meta.dirname, "../../../../docs/examples/billers.csv");
+    expect(await server.runAdminCommand("import-billers", examplePath)).toContain("3 added");
 });

@@ -27,6 +27,10 @@ async function getPaymentRow({ db }: Context, paymentId: string) {
     return { ...payment, billerName };
 }
 
+function logRefundedPosting({ log }: Context, paymentId: string): void {
+    log.error({ paymentId }, "Bill was posted although its charge is refunded");
+}
+
 async function queuePosting(transaction: Context, chargeId: string): Promise<void> {
     const [job] = await transaction.db
         .update(billPayments)
@@ -45,8 +49,11 @@ async function closePayment(
         .update(billPayments)
         .set({ status, earnedPoints: 0, nextPollAt: null })
         .where(eq(billPayments.chargeId, chargeId))
-        .returning({ id: billPayments.id });
-    if (payment) await reversePoints(transaction, payment.id);
+        .returning({ id: billPayments.id, billerRef: billPayments.billerRef });
+    if (!payment) return;
+
+    await reversePoints(transaction, payment.id);
+    if (payment.billerRef !== null) logRefundedPosting(transaction, payment.id);
 }
 
 async function applyPosting(
@@ -59,7 +66,7 @@ async function applyPosting(
         paymentId,
     );
     if (status === "refunded" && posting.status === "posted") {
-        transaction.log.error({ paymentId }, "Bill was posted although its charge is refunded");
+        logRefundedPosting(transaction, paymentId);
     }
     if (status !== "pending") return;
 

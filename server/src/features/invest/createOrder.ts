@@ -1,5 +1,4 @@
 import type { RequestOf } from "@seedhi/core/api/endpoint";
-import { ApiError } from "@seedhi/core/api/errors";
 import type { createOrderEndpoint, Order } from "@seedhi/core/api/invest";
 import { findOrderAmountError } from "@seedhi/core/rules/invest/orderAmount";
 import type { Context } from "../../context";

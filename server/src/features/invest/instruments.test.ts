@@ -1,3 +1,4 @@
+import { join } from "node:path";
 import {
     approveInstrumentEndpoint,
     listInstrumentReviewsEndpoint,
@@ -113,4 +114,9 @@ test.each([
     [{ max_invest: 5000 }, "must not be below min_invest"],
 ])("a row with %j is refused", async (overrides, expectedMessage) => {
     await expect(importInstrument(overrides)).rejects.toThrow(expectedMessage);
+});
+
+test("the documented example imports", async () => {
+    const examplePath = join(import.meta.dirname, "../../../../docs/examples/instruments.csv");
+    expect(await server.runAdminCommand("import-instruments", examplePath)).toContain("2 added");
 });
