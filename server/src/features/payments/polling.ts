@@ -15,7 +15,7 @@ import {
 const POLL_CONCURRENCY = 32;
 const MAX_QUEUED_POLLS = 5000;
 
-export type PollJob = { id: string; userId: string };
+type PollJob = { id: string; userId: string };
 
 type PolledTable = PgTable & Record<"id" | "userId" | "createdAt" | "nextPollAt", PgColumn>;
 
