@@ -12,7 +12,9 @@ export default function SecuredCardsSection() {
     const { t } = useTranslation(["cards", "common"]);
     const [visibleCount, setVisibleCount] = useState(PREVIEW_COUNT);
     const query = useRankedCards();
-    const securedCards = query.data?.filter(({ types }) => types.includes("secured"));
+    const securedCards = query.data
+        ?.filter(({ types }) => types.includes("secured"))
+        .sort((left, right) => left.annualFeeWithGst - right.annualFeeWithGst);
     if (securedCards?.length === 0) return null;
 
     const link =

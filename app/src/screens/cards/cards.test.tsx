@@ -138,6 +138,16 @@ describe("spending", () => {
         await expectText("₹8,180");
     });
 
+    test("removing one part keeps the other's amount", async () => {
+        await openSpending();
+        await pressControl("Add a merchant or UPI: Groceries");
+        await pressControl("Paid by UPI", "checkbox");
+        await pressControl("Add a merchant or UPI: Dining");
+        await pressControl("Swiggy", "checkbox");
+        await pressControl("Remove UPI");
+        expect(screen.getByLabelText("Of this, Swiggy")).toHaveDisplayValue("3,000");
+    });
+
     test("a part above its category's amount is refused", async () => {
         await openSpending();
         await pressControl("Add a merchant or UPI: Dining");

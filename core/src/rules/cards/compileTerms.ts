@@ -16,7 +16,7 @@ export interface CompiledRule {
 }
 
 /** How a card treats one spend entry. */
-export interface Coverage {
+interface Coverage {
     /** An index into `CompiledTerms.rules`, or null when the spend earns nothing. */
     ruleIndex: number | null;
     /** Whether the spend counts towards the fee waiver and milestones. */

@@ -11,7 +11,7 @@ import type { CompiledTerms } from "./compileTerms";
 import { getMerchantKey, MONTHS_PER_YEAR, type SpendEntry } from "./spend";
 
 /** A fee waiver or a milestone that the profile does not reach. */
-export interface SpendTarget {
+interface SpendTarget {
     /** Null for the fee waiver. */
     milestone: Milestone | null;
     yearlySpend: Paise;
@@ -22,7 +22,7 @@ export interface SpendTarget {
 }
 
 /** What the card would add if the remainder of `category` were spent at one of `merchantNames`. */
-export interface MerchantUpside {
+interface MerchantUpside {
     category: SpendCategory;
     merchantNames: string[];
     yearlyGain: Paise;

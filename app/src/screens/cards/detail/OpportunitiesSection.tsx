@@ -7,13 +7,14 @@ import Meter from "../../../components/Meter";
 import Section from "../../../components/Section";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
 import { formatWorth } from "../formatWorth";
-import { joinUniqueNames } from "../useTermLabels";
+import { joinUniqueNames, useTermLabels } from "../useTermLabels";
 import TermRow from "./TermRow";
 import type { ValuationProps } from "./valuation";
 
 export default function OpportunitiesSection({ terms, entries }: ValuationProps) {
     const { t } = useTranslation("cards");
     const navigation = useAppNavigation();
+    const { describeMilestoneCondition } = useTermLabels();
     const targets = listSpendTargets(terms, entries);
     const upsides = listMerchantUpsides(terms, entries);
     if (targets.length + upsides.length === 0) return null;
@@ -25,8 +26,11 @@ export default function OpportunitiesSection({ terms, entries }: ValuationProps)
                     <Card key={milestone ? "milestone" : "waiver"} className="gap-2">
                         <TermRow
                             title={milestone?.description ?? t("facts.waiver")}
-                            details={[t("opportunities.shortfall", { amount: monthlyShortfall })]}
-                            value={`+${formatWorth(yearlyGain)}`}
+                            details={[
+                                ...(milestone ? [describeMilestoneCondition(milestone)] : []),
+                                t("opportunities.shortfall", { amount: monthlyShortfall }),
+                            ]}
+                            value={t("opportunities.gain", { worth: formatWorth(yearlyGain) })}
                         />
                         <Meter percent={(100 * yearlySpend) / yearlyThreshold} />
                         <AppText variant="meta" tone="muted">
@@ -46,7 +50,7 @@ export default function OpportunitiesSection({ terms, entries }: ValuationProps)
                                     category: t(`categories.${category}`),
                                 }),
                             ]}
-                            value={`+${formatWorth(yearlyGain)}`}
+                            value={t("opportunities.gain", { worth: formatWorth(yearlyGain) })}
                         />
                     ))}
                     <Button
