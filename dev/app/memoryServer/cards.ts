@@ -18,7 +18,7 @@ import type { MemoryServer } from "./memoryServer";
 
 const NON_PARTNER_ID = "spiti-bank";
 
-export const fixedCards = [
+const fixedCards = [
     buildCard({
         id: "nilgiri-cashback",
         name: "Nilgiri Cashback",
