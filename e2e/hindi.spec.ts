@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { fetchLatestOtp } from "@seedhi/dev-server/standIns/sms/outbox";
 import { standInUrl } from "./support/addresses";
-import { findButton, findField, findText, test } from "./support/app";
+import { findButton, findField, findText, openAppAs, openTab, test } from "./support/app";
 import { checkScreen } from "./support/checkScreen";
 import { generateIdentity } from "./support/identity";
 
@@ -42,4 +42,28 @@ test("a new user completes the score journey in Hindi", async ({ page }) => {
         .click();
     await expect(findText(page, /^आपकी .* की रिपोर्ट से$/)).toBeVisible();
     await checkHindiScreen(page, "factor");
+});
+
+test("a returning user follows a change to its advice and an estimate in Hindi", async ({
+    page,
+}) => {
+    await openAppAs(page, "typical");
+    await findButton(page, "Profile").click();
+    await page.getByRole("radio", { name: "हिन्दी" }).click();
+    await page.reload();
+
+    await findButton(page, "देखें क्या बदला").click();
+    await expect(findText(page, /^21 अंक/)).toBeVisible();
+    await checkHindiScreen(page, "changes");
+
+    await openTab(page, "स्कोर");
+    await findButton(page, "सारे सुझाव").click();
+    await expect(findText(page, "₹50,001")).toBeVisible();
+    await checkHindiScreen(page, "insights");
+
+    await findButton(page, "वापस").click();
+    await findButton(page, "सिम्युलेटर").click();
+    await page.getByRole("radio", { name: "20%" }).click();
+    await expect(findText(page, "730–760")).toBeVisible();
+    await checkHindiScreen(page, "simulator");
 });

@@ -1,7 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { createOrderEndpoint, getOrderEndpoint } from "@seedhi/core/api/invest";
 import { getAccountEndpoint } from "@seedhi/core/api/profile";
+import { controlCharge } from "@seedhi/dev-server/standIns/payments/control";
 import { fetchLatestOtp } from "@seedhi/dev-server/standIns/sms/outbox";
+import { NO_DOCUMENT_CARD, openDeliveredApplication } from "./applicationSteps";
 import { standInUrl } from "./support/addresses";
 import {
     findButton,
@@ -21,6 +25,18 @@ async function openProfile(page) {
     const user = await openAppAs(page, "typical");
     await findButton(page, "Profile").click();
     return user;
+}
+
+/** Buys a bond through the API and returns the reference of the holding. */
+async function buyBond({ call }) {
+    const { id, charge } = await call(createOrderEndpoint, {
+        body: { instrumentId: "aangan-housing", revision: 1, amount: 10_000_00 },
+        idempotencyKey: randomUUID(),
+    });
+    await controlCharge(standInUrl, charge.id, { status: "paid" });
+    const getOrder = () => call(getOrderEndpoint, { params: { id } });
+    await expect.poll(getOrder).toMatchObject({ status: "active" });
+    return (await getOrder()).holding.partnerRef;
 }
 
 function listStorageKeys(page) {
@@ -48,6 +64,42 @@ test("acceptance 12: deletion is confirmed and the next sign-in is refused as lo
     await expect(findText(page, "You can ask for a new code")).toBeVisible();
     await findField(page, "6-digit code").fill(await fetchLatestOtp(standInUrl, phone));
     await expect(page.getByRole("alert")).toHaveText(/^This account is locked/);
+});
+
+test("the deletion confirmation shows a holding's reference after storage is wiped", async ({
+    page,
+}) => {
+    const { user } = await openDeliveredApplication(page, NO_DOCUMENT_CARD);
+    const reference = await buyBond(user);
+    await page.reload();
+    await findButton(page, "Profile").click();
+    await findButton(page, "Delete my account").click();
+    await expect(findText(page, reference)).toBeVisible();
+    await checkScreen(page, "deletion-open-items");
+    await findButton(page, "Delete my account").click();
+    await findButton(page, "Yes, delete my account").click();
+
+    await expect(findText(page, "Deletion requested")).toBeVisible();
+    await expect.poll(() => listStorageKeys(page)).toEqual([]);
+    await expect(findText(page, reference)).toBeVisible();
+    await checkScreen(page, "deletion-requested-open-items");
+});
+
+test("withdrawing a lender's consent withdraws the application", async ({ page }) => {
+    await openDeliveredApplication(page, NO_DOCUMENT_CARD);
+    await page.reload();
+    await findButton(page, "Profile").click();
+    await findButton(page, "Consents").click();
+    const card = page.getByRole("group", { name: "Nilgiri Bank" });
+    await expect(card).toContainText("Active");
+    await checkScreen(page, "consents-lender");
+    await card.getByRole("button", { name: "Withdraw consent" }).click();
+    await findButton(page, "Withdraw").click();
+    await expect(card).toContainText("Withdrawn on");
+
+    await findButton(page, "Back").click();
+    await findButton(page, "My applications").click();
+    await expect(findButton(page, / Withdrawn /)).toBeVisible();
 });
 
 test("sign-out leaves nothing in storage", async ({ page }) => {
@@ -92,9 +144,12 @@ test("a consent that is given again lists the earlier one", async ({ page }) => 
     await checkScreen(page, "consents-earlier");
 });
 
-test("Who has my data lists the bureau pulls", async ({ page }) => {
-    await openProfile(page);
+test("Who has my data lists the bureaus and the lender", async ({ page }) => {
+    await openDeliveredApplication(page, NO_DOCUMENT_CARD);
+    await page.reload();
+    await findButton(page, "Profile").click();
     await findButton(page, "Who has my data").click();
+    await expect(findText(page, /^Nilgiri Bank$/)).toBeVisible();
     await expect(findText(page, /^CIBIL$/)).toBeVisible();
     await expect(findText(page, /^Experian$/)).toBeVisible();
     await checkScreen(page, "disclosures");

@@ -12,6 +12,7 @@ import { useIsSignedIn } from "../../queries/session";
 import AccountCard from "./AccountCard";
 import AccountSettings from "./AccountSettings";
 import AppearanceSettings from "./AppearanceSettings";
+import GeneralSettings from "./GeneralSettings";
 import PrivacySettings from "./PrivacySettings";
 import SettingsGroup from "./SettingsGroup";
 import SettingsRow from "./SettingsRow";
@@ -24,6 +25,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             {isSignedIn ? (
                 <>
                     <AccountCard />
+                    <GeneralSettings />
                     <PrivacySettings />
                 </>
             ) : (
