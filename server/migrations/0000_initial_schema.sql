@@ -459,6 +459,8 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_charge_id_charges_id_f
 CREATE INDEX "alerts_due_at_index" ON "alerts" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "application_documents_user_id_index" ON "application_documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "applications_consent_id_index" ON "applications" USING btree ("consent_id");--> statement-breakpoint
+CREATE INDEX "applications_draft_index" ON "applications" USING btree ("updated_at") WHERE "applications"."status" = 'draft';--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_open_per_product" ON "applications" USING btree ("user_id","product_id") WHERE "applications"."is_open";--> statement-breakpoint
 CREATE INDEX "applications_pending_index" ON "applications" USING btree ("lease_expires_at") WHERE "applications"."pending_message" is not null;--> statement-breakpoint
 CREATE INDEX "applications_flagged_index" ON "applications" USING btree ("flagged_at") WHERE "applications"."flag" is not null;--> statement-breakpoint
@@ -466,14 +468,15 @@ CREATE INDEX "assistance_messages_application_id_sequence_index" ON "assistance_
 CREATE INDEX "assistance_messages_user_id_index" ON "assistance_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "assistance_messages_waiting_index" ON "assistance_messages" USING btree ("sent_at") WHERE "assistance_messages"."is_awaiting_reply";--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_used_at_index" ON "refresh_tokens" USING btree ("used_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "bill_payments_user_id_sequence_index" ON "bill_payments" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "bill_payments_bill_digest_index" ON "bill_payments" USING btree ("bill_digest");--> statement-breakpoint
 CREATE INDEX "bill_payments_next_poll_at_index" ON "bill_payments" USING btree ("next_poll_at") WHERE "bill_payments"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "bill_quotes_user_id_index" ON "bill_quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "billers_category_name_index" ON "billers" USING btree ("category","name");--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
-CREATE INDEX "consents_expires_at_index" ON "consents" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "insight_records_user_id_index" ON "insight_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payment_plans_initial_snapshot_id_index" ON "payment_plans" USING btree ("initial_snapshot_id");--> statement-breakpoint

@@ -60,6 +60,10 @@ export const applications = pgTable(
     },
     (table) => [
         index().on(table.userId),
+        index().on(table.consentId),
+        index("applications_draft_index")
+            .on(table.updatedAt)
+            .where(sql`${table.status} = 'draft'`),
         uniqueIndex("applications_one_open_per_product")
             .on(table.userId, table.productId)
             .where(sql`${table.isOpen}`),

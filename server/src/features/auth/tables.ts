@@ -22,7 +22,7 @@ export const sessions = pgTable(
         /** When the current access token was issued. */
         refreshedAt: instantColumn().notNull(),
     },
-    (table) => [index().on(table.userId)],
+    (table) => [index().on(table.userId), index().on(table.refreshedAt)],
 );
 
 /** Used tokens stay so that their reuse can be detected. */
@@ -35,5 +35,5 @@ export const refreshTokens = pgTable(
             .references(() => sessions.id, { onDelete: "cascade" }),
         usedAt: instantColumn(),
     },
-    (table) => [index().on(table.sessionId)],
+    (table) => [index().on(table.sessionId), index().on(table.usedAt)],
 );

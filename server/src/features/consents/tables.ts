@@ -16,5 +16,5 @@ export const consents = pgTable(
         expiresAt: instantColumn(),
         revokedAt: instantColumn(),
     },
-    (table) => [index().on(table.userId, table.kind), index().on(table.expiresAt)],
+    (table) => [index().on(table.userId, table.kind)],
 );
