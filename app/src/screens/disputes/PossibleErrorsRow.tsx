@@ -5,7 +5,7 @@ import ListRow from "../../components/ListRow";
 import { useDisputes } from "../../queries/disputes";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 
-export default function PossibleErrorsRow(_props: { snapshotId?: string }) {
+export default function PossibleErrorsRow() {
     const { t } = useTranslation("disputes");
     const navigation = useAppNavigation();
     const { findings = [], disputes = [] } = useDisputes().data ?? {};
