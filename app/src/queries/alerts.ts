@@ -11,7 +11,10 @@ export const ALERT_ENDPOINTS = [listAlertsEndpoint, getAlertSummaryEndpoint];
 
 /** Polled while the app is in the foreground, since the server sends no push messages. */
 export function useAlertSummary() {
-    return useApiQuery(getAlertSummaryEndpoint, { refetchInterval: MINUTE_MS });
+    return useApiQuery(getAlertSummaryEndpoint, {
+        isCachedOffline: true,
+        refetchInterval: MINUTE_MS,
+    });
 }
 
 export function useAlerts() {

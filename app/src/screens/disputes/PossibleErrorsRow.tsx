@@ -1,5 +1,5 @@
 import { isDisputeOpen } from "@seedhi/core/rules/disputes/claims";
-import ScanSearch from "lucide-react-native/icons/scan-search";
+import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 import ListRow from "../../components/ListRow";
 import { useDisputes } from "../../queries/disputes";
@@ -17,7 +17,7 @@ export default function PossibleErrorsRow() {
 
     return (
         <ListRow
-            icon={ScanSearch}
+            icon={Flag}
             iconTone={findings.length > 0 ? "warning" : "brand"}
             title={t("title")}
             subtitle={counts.length > 0 ? counts.join(" · ") : t("row.default")}

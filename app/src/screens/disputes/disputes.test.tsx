@@ -71,7 +71,7 @@ test("a future filing date is refused without a request", async () => {
 
 test("a finding that the user calls correct is no longer flagged", async () => {
     await openFindings();
-    await pressControl("It’s correct");
+    await pressControl("Not an error");
     expect(await screen.findByText("Nothing to flag")).toBeVisible();
 });
 

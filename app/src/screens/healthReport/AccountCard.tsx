@@ -13,12 +13,18 @@ interface AccountCardProps {
     bureau: Bureau;
 }
 
+function getMainTerm({ group, isOpen, creditLimit, emi, highCredit }: DetailedAccount) {
+    if (group === "credit_card" || group === "card_like")
+        return { name: "creditLimit", amount: creditLimit } as const;
+    if (isOpen && emi !== null) return { name: "emi", amount: emi } as const;
+    return { name: "loanAmount", amount: highCredit } as const;
+}
+
 export default function AccountCard({ account, bureau }: AccountCardProps) {
     const { t } = useTranslation("healthReport");
     const navigation = useAppNavigation();
     const { key: accountKey, balance, overdueAmount } = account;
-    const termField = account.group === "credit_card" ? "creditLimit" : "emi";
-    const termAmount = account[termField];
+    const term = getMainTerm(account);
 
     return (
         <Card
@@ -30,8 +36,8 @@ export default function AccountCard({ account, bureau }: AccountCardProps) {
                 figures={[
                     { label: t("account.balance"), value: formatRupees(balance) },
                     {
-                        label: t(`account.${termField}`),
-                        value: termAmount === null ? "–" : formatRupees(termAmount),
+                        label: t(`account.${term.name}`),
+                        value: term.amount === null ? "–" : formatRupees(term.amount),
                     },
                     {
                         label: t("totals.overdueAmount"),

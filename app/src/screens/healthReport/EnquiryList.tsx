@@ -23,7 +23,7 @@ export default function EnquiryList({ enquiries, totals: { enquiries6m } }: Heal
                     key={enquiry.key}
                     isBare
                     title={getLenderLabel(enquiry)}
-                    subtitle={`${t(`credit:accountTypes.${enquiry.purpose}`)} · ${formatDate(enquiry.enquiredOn)}`}
+                    subtitle={`${t(`credit:accountTypes.${enquiry.purpose}`)}\n${formatDate(enquiry.enquiredOn)}`}
                     value={enquiry.amount === null ? undefined : formatRupees(enquiry.amount)}
                 />
             ))}

@@ -4,8 +4,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Chip from "../../components/Chip";
-import ChipRow from "../../components/ChipRow";
 import QueryView from "../../components/QueryView";
 import { useHealthReport } from "../../queries/healthReport";
 import { PAGE_CONTENT_STYLE } from "../../theme/layout";
@@ -15,6 +13,7 @@ import AccountsLegend from "./AccountsLegend";
 import BureauComparison from "./BureauComparison";
 import EnquiryList from "./EnquiryList";
 import PlanRow from "./PlanRow";
+import SectionTab from "./SectionTab";
 import TipList from "./TipList";
 import TotalsPanel from "./TotalsPanel";
 
@@ -51,16 +50,16 @@ export default function ReportContent({ subscription, initialBureau }: ReportCon
                             onSelect={setBureau}
                         />
                         <TotalsPanel totals={report.totals} />
-                        <ChipRow isScrollable>
+                        <View role="radiogroup" className="mb-1 flex-row flex-wrap">
                             {SECTIONS.map((section) => (
-                                <Chip
+                                <SectionTab
                                     key={section}
                                     label={t(`sections.${section}`)}
                                     isSelected={section === selectedSection}
                                     onPress={() => setSelectedSection(section)}
                                 />
                             ))}
-                        </ChipRow>
+                        </View>
                         <SectionContent {...report} />
                     </>
                 )}

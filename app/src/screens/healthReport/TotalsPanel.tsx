@@ -12,7 +12,7 @@ interface TotalsPanelProps {
 
 export default function TotalsPanel({ totals }: TotalsPanelProps) {
     const { t } = useTranslation(["healthReport", "credit"]);
-    const { bureau, reportDate, score, balance, overdueAmount, openAccountCount } = totals;
+    const { bureau, reportDate, score, balance, overdueAmount, accountCount } = totals;
 
     return (
         <Card isPanel className="gap-4">
@@ -31,7 +31,7 @@ export default function TotalsPanel({ totals }: TotalsPanelProps) {
             <FigureRow
                 figures={[
                     { label: t("totals.score"), value: String(score ?? "–") },
-                    { label: t("totals.openAccountCount"), value: String(openAccountCount) },
+                    { label: t("sections.accounts"), value: String(accountCount) },
                     {
                         label: t("totals.overdueAmount"),
                         value: formatRupees(overdueAmount),

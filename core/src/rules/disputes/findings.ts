@@ -21,7 +21,7 @@ function findDisownedClaims(
         .map(([account]) => ({ reason: "account_not_mine", account: summarizeAccount(account) }));
 }
 
-/** The possible errors in each bureau's latest report that have no dispute yet. */
+/** The possible errors in each bureau's latest report that have no dispute yet, by reason. */
 export function listFindings(reports: CreditReport[], disputes: Dispute[]): Finding[] {
     return reports
         .flatMap((report) => {
@@ -31,7 +31,8 @@ export function listFindings(reports: CreditReport[], disputes: Dispute[]): Find
                 ...findPossibleErrors(report, otherReport),
             ].map((claim) => ({ bureau: report.bureau, claim }));
         })
-        .filter((finding) => !findDispute(disputes, getDisputeTarget(finding)));
+        .filter((finding) => !findDispute(disputes, getDisputeTarget(finding)))
+        .sort((a, b) => a.claim.reason.localeCompare(b.claim.reason));
 }
 
 /** Returns the claim that `target` names, provided that the latest `reports` support it. */

@@ -1,4 +1,5 @@
 import type { CreditAccount, CreditReport } from "../../api/creditReport";
+import type { Claim } from "../../api/disputes";
 import type {
     BureauComparison,
     ComparedAccount,
@@ -72,19 +73,18 @@ function compareBureaus(report: CreditReport, otherReport: CreditReport): Bureau
 }
 
 export function buildHealthReport(report: CreditReport, otherReport?: CreditReport): HealthReport {
-    const claims = findPossibleErrors(report, otherReport);
+    const claimsByKey = new Map<string, Claim[]>();
+    for (const claim of findPossibleErrors(report, otherReport)) {
+        const { key } = getClaimEntry(claim);
+        claimsByKey.set(key, [...(claimsByKey.get(key) ?? []), claim]);
+    }
     return {
         totals: calculateTotals(report),
-        accounts: sortAccounts(report.accounts).map((account) => {
-            const accountClaims = claims.filter(
-                (claim) => getClaimEntry(claim).key === account.key,
-            );
-            return {
-                ...account,
-                status: getAccountStatus(account),
-                tips: listDisputeTips(account, accountClaims, report.reportDate),
-            };
-        }),
+        accounts: sortAccounts(report.accounts).map((account) => ({
+            ...account,
+            status: getAccountStatus(account),
+            tips: listDisputeTips(account, claimsByKey.get(account.key) ?? [], report.reportDate),
+        })),
         enquiries: [...report.enquiries].sort((a, b) => b.enquiredOn.localeCompare(a.enquiredOn)),
         comparison: otherReport ? compareBureaus(report, otherReport) : null,
     };

@@ -66,8 +66,8 @@ describe("findings", () => {
         user = await createUserWithFile(server, "damaged");
         expect((await getOverview()).findings).toMatchObject([
             { bureau: "cibil", claim: { reason: "closed_with_balance", amount: 6400_00 } },
-            { bureau: "cibil", claim: { reason: "duplicate", account: { numberSuffix: "5120" } } },
             { bureau: "experian", claim: { reason: "closed_with_balance" } },
+            { bureau: "cibil", claim: { reason: "duplicate", account: { numberSuffix: "5120" } } },
             {
                 bureau: "experian",
                 claim: { reason: "status_mismatch", status: "open", otherStatus: "closed" },
