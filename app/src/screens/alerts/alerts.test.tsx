@@ -156,7 +156,7 @@ describe("reminders", () => {
         });
         await openScreen("NotificationSettings");
         await waitForTopics(["refresh", "dispute"]);
-        fireEvent(screen.getByRole("switch", { name: "Monthly score" }), "valueChange", false);
+        fireEvent(screen.getByLabelText("Monthly score"), "valueChange", false);
         await waitForTopics(["dispute"]);
 
         screen.unmount();

@@ -41,8 +41,12 @@ export function useOpenAlert(): (alert: Alert) => void {
             case "subscription_past_due":
                 return navigation.navigate("HealthReport");
             case "application_update":
+                if (subjectId)
+                    navigation.navigate("ApplicationDetail", { applicationId: subjectId });
+                return;
             case "expert_reply":
-                return navigation.navigate("HomeTab", { screen: "Home", pop: true });
+                if (subjectId) navigation.navigate("Assistance", { applicationId: subjectId });
+                return;
             case "firm_offer":
                 return navigation.navigate("Offers");
             case "refund":
