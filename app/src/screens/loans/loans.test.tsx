@@ -84,11 +84,11 @@ describe("an offer", () => {
         expect(screen.getAllByText("₹11,122.22")[0]).toBeVisible();
     });
 
-    test("shows no figures for an amount outside the lender's range", async () => {
+    test("allows no application for an amount outside the lender's range", async () => {
         await openOffer();
         await fillField("Loan amount", "60,00,000");
         expect(screen.getByText(/^Out of range/)).toBeVisible();
-        expect(screen.queryByText("Key facts")).toBeNull();
+        expect(screen.getByRole("button", { name: "Apply" })).toBeDisabled();
     });
 
     test("that was withdrawn says so", async () => {

@@ -8,6 +8,7 @@ import ErrorNotice from "../../components/ErrorNotice";
 import Notice from "../../components/Notice";
 import { useSaveIncome } from "../../queries/offers";
 import { useSchemaForm } from "../../utils/useSchemaForm";
+import UnsavedChangesSheet from "../cards/spending/UnsavedChangesSheet";
 import IncomeFields from "./IncomeFields";
 import { getIncomeDefaults, incomeFormSchema } from "./incomeFormSchema";
 
@@ -24,6 +25,7 @@ export default function IncomeForm({ overview, onSaved }: IncomeFormProps) {
         { income: getIncomeDefaults(overview) },
         ({ income }) => incomeSave.mutate({ body: income }, { onSuccess: onSaved }),
     );
+    const hasUnsentChanges = form.formState.isDirty && (incomeSave.isIdle || incomeSave.isError);
 
     const dock = (
         <>
@@ -43,6 +45,7 @@ export default function IncomeForm({ overview, onSaved }: IncomeFormProps) {
             <FormProvider {...form}>
                 <IncomeFields overview={overview} />
             </FormProvider>
+            <UnsavedChangesSheet hasChanges={hasUnsentChanges} onSave={submitForm} />
         </DetailPage>
     );
 }

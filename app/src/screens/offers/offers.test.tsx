@@ -92,6 +92,13 @@ describe("the income form", () => {
         );
     });
 
+    test("asks before typed values are lost", async () => {
+        await openIncomeForm();
+        await fillField("Monthly income", "65000");
+        await pressControl("Back");
+        expect(await screen.findByRole("button", { name: /^Discard/ })).toBeOnTheScreen();
+    });
+
     test("leaves the EMIs empty when a loan reports none", async () => {
         await openIncomeForm({ missingEmiCount: 1 });
         expect(screen.getByLabelText("Existing EMIs a month")).toHaveDisplayValue("");
