@@ -9,7 +9,7 @@ export const employmentTypeSchema = z.enum(
 );
 export type EmploymentType = z.output<typeof employmentTypeSchema>;
 
-export const chanceSchema = z.enum(["high", "medium", "low"]);
+const chanceSchema = z.enum(["high", "medium", "low"]);
 export type Chance = z.output<typeof chanceSchema>;
 
 /** A product's thresholds. Null means that the product has no such rule. */
@@ -141,7 +141,7 @@ export type Standing = z.output<typeof standingSchema>;
 export const missingInputSchema = z.enum(["income", "report", "emis", "business_age"]);
 export type MissingInput = z.output<typeof missingInputSchema>;
 
-export const eligibilitySchema = standingSchema.extend({
+const eligibilitySchema = standingSchema.extend({
     source: policySchema.shape.source,
     rules: z.array(ruleResultSchema),
     firmOffer: firmOfferSchema.nullable(),

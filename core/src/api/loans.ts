@@ -17,7 +17,6 @@ export const loansErrorStatuses = {
 
 /** The kind of loan that a balance transfer takes over. */
 export const transferCategorySchema = z.enum(["personal", "home"], "required");
-export type TransferCategory = z.output<typeof transferCategorySchema>;
 
 const loanTermsSchema = z.object({
     minAmount: moneySchema,

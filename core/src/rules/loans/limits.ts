@@ -1,7 +1,7 @@
 import type { LoanCategory } from "../../api/lenders";
 import type { Paise } from "../money";
 
-export interface LoanLimits {
+interface LoanLimits {
     minAmount: Paise;
     maxAmount: Paise;
     minTenureMonths: number;

@@ -4,7 +4,7 @@ import { divideHalfUp, type Paise } from "../money";
 const BASIS_POINTS_PER_MONTHLY_RATE = 12 * 10_000;
 const APR_BISECTION_STEP_COUNT = 50;
 
-export interface Repayment {
+interface Repayment {
     emi: Paise;
     lastInstalment: Paise;
     /** Below the tenure only where the EMI's rounding clears a small loan early. */

@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import { lenders, productPolicies, products } from "./tables";
 
 /** Selects the products of any of `categories`, and those with any of `productIds`. */
-export interface ProductFilter {
+interface ProductFilter {
     categories?: ProductCategory[];
     productIds?: string[];
 }

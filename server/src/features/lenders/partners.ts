@@ -13,7 +13,7 @@ export interface PartnerDetails {
     endpoint: string;
 }
 
-export interface PartnerConnection {
+interface PartnerConnection {
     endpoint: string;
     /** Standard Webhooks secrets: the current one, then the previous one during its overlap. */
     secrets: [current: string, ...previous: string[]];
