@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Meter from "../../components/Meter";
+import Notice from "../../components/Notice";
 import { CHANCE_TONES } from "./StandingBadge";
 
 const SEGMENTS: Chance[] = ["low", "medium", "high"];
@@ -14,10 +15,11 @@ interface ChanceMeterProps {
 
 export default function ChanceMeter({ eligibility }: ChanceMeterProps) {
     const { t } = useTranslation("offers");
-    const { status, chance, foirPct, newEmi } = eligibility;
+    const { status, chance, rules, foirPct, newEmi } = eligibility;
     const contradictsLender = status === "not_eligible" && chance !== "low";
     if (!chance || status === "pre_approved" || contradictsLender) return null;
 
+    const failedCount = rules.filter((result) => result.status === "not_met").length;
     const tone = CHANCE_TONES[chance];
     const { minScore, maxFoirPct } = chance === "low" ? MEDIUM_CHANCE_BAND : HIGH_CHANCE_BAND;
     return (
@@ -37,6 +39,12 @@ export default function ChanceMeter({ eligibility }: ChanceMeterProps) {
                     </View>
                 ))}
             </View>
+            {status === "indicative" && failedCount > 0 && (
+                <Notice
+                    tone="warning"
+                    message={t("chance.unmetCriteria", { count: failedCount })}
+                />
+            )}
             <AppText variant="meta" tone="muted">
                 {t(`chance.explanations.${chance}`, { minScore, maxFoirPct })}
                 {foirPct !== null && ` ${t("chance.basis", { foirPct, newEmi })}`}

@@ -1,5 +1,6 @@
 import type { IncomeOverview } from "@seedhi/core/api/offers";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useEffect } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
@@ -7,6 +8,7 @@ import DetailPage from "../../components/DetailPage";
 import ErrorNotice from "../../components/ErrorNotice";
 import Notice from "../../components/Notice";
 import { useSaveIncome } from "../../queries/offers";
+import { useAppNavigation } from "../../utils/useAppNavigation";
 import { useSchemaForm } from "../../utils/useSchemaForm";
 import UnsavedChangesSheet from "../cards/spending/UnsavedChangesSheet";
 import IncomeFields from "./IncomeFields";
@@ -14,18 +16,23 @@ import { getIncomeDefaults, incomeFormSchema } from "./incomeFormSchema";
 
 interface IncomeFormProps {
     overview: IncomeOverview;
-    onSaved: () => void;
 }
 
-export default function IncomeForm({ overview, onSaved }: IncomeFormProps) {
+export default function IncomeForm({ overview }: IncomeFormProps) {
     const { t } = useTranslation("offers");
+    const navigation = useAppNavigation();
     const incomeSave = useSaveIncome();
     const { submitForm, ...form } = useSchemaForm(
         incomeFormSchema,
         { income: getIncomeDefaults(overview) },
-        ({ income }) => incomeSave.mutate({ body: income }, { onSuccess: onSaved }),
+        ({ income }) => incomeSave.mutate({ body: income }),
     );
-    const hasUnsentChanges = form.formState.isDirty && (incomeSave.isIdle || incomeSave.isError);
+    const isSaved = incomeSave.isSuccess;
+
+    // An effect runs after the render that stops `UnsavedChangesSheet` from blocking the exit.
+    useEffect(() => {
+        if (isSaved) navigation.goBack();
+    }, [isSaved, navigation]);
 
     const dock = (
         <>
@@ -45,7 +52,10 @@ export default function IncomeForm({ overview, onSaved }: IncomeFormProps) {
             <FormProvider {...form}>
                 <IncomeFields overview={overview} />
             </FormProvider>
-            <UnsavedChangesSheet hasChanges={hasUnsentChanges} onSave={submitForm} />
+            <UnsavedChangesSheet
+                hasChanges={form.formState.isDirty && !isSaved}
+                onSave={submitForm}
+            />
         </DetailPage>
     );
 }

@@ -1,5 +1,7 @@
+import { checkEligibilityEndpoint } from "@seedhi/core/api/eligibility";
 import { getIncomeEndpoint, getOffersEndpoint, saveIncomeEndpoint } from "@seedhi/core/api/offers";
-import { fixedIncome, fixedOffer } from "@seedhi/dev-app/memoryServer/offers";
+import { evaluateEligibility } from "@seedhi/core/rules/eligibility/evaluate";
+import { fixedApplicant, fixedIncome, fixedOffer } from "@seedhi/dev-app/memoryServer/offers";
 import { fixedScore } from "@seedhi/dev-app/memoryServer/score";
 import {
     fillField,
@@ -8,6 +10,7 @@ import {
     renderSignedInApp,
 } from "@seedhi/dev-app/testing/renderApp";
 import { createTestDevice } from "@seedhi/dev-app/testing/testDevice";
+import { buildTestPolicy } from "@seedhi/dev-server/testing/eligibilityFixtures";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 function renderWithOffers(overview = {}, income = {}) {
@@ -163,4 +166,14 @@ describe("the simulator", () => {
         await pressControl("New card", "checkbox");
         expect(await screen.findByText("You could lose 1 pre-qualified card.")).toBeVisible();
     });
+});
+
+test("a card's chance comes with a warning when its typical criteria are not met", async () => {
+    const { server } = await renderWithOffers();
+    const policy = buildTestPolicy({ minScore: 780, minAge: 40 }, { source: "indicative" });
+    server.setHandler(checkEligibilityEndpoint, () =>
+        evaluateEligibility({ applicant: fixedApplicant, policy, firmOffer: null }),
+    );
+    await openScreen("CardDetail", { cardId: "spiti-voyager" });
+    expect(await screen.findByText(/^You miss 2 of the typical criteria/)).toBeVisible();
 });
