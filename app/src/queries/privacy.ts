@@ -6,10 +6,14 @@ import {
     requestDeletionEndpoint,
     type DeletionSummary,
 } from "@seedhi/core/api/privacy";
+import { encodeRequest } from "@seedhi/core/api/wire";
 import { useMutation } from "@tanstack/react-query";
 import { lightFormat } from "date-fns/lightFormat";
 import { getQueryKey, useApiMutation, useApiQuery } from "./api";
 import { useRuntime } from "./runtime";
+
+// The export includes uploaded documents.
+const EXPORT_TIMEOUT_MS = 180_000;
 
 const MIME_TYPES = { json: "application/json", txt: "text/plain" };
 
@@ -38,7 +42,9 @@ export function useDisclosures() {
 
 /** A mutation, so that the decrypted records never enter the query cache. */
 export function useExportData() {
-    return useApiMutation(exportDataEndpoint);
+    const { api } = useRuntime();
+    const request = { ...encodeRequest(exportDataEndpoint), timeoutMs: EXPORT_TIMEOUT_MS };
+    return useMutation({ mutationFn: () => api.sendEncoded(exportDataEndpoint, request) });
 }
 
 /** Resolves to the name of the saved file, or to null if the user cancels. */

@@ -26,9 +26,12 @@ export const applicationsErrorStatuses = {
     document_too_large: 413,
     document_format_unsupported: 415,
     document_limit_reached: 429,
+    document_storage_full: 409,
 } as const;
 
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+/** For one user. It bounds the data export, which includes every document. */
+export const MAX_STORED_DOCUMENT_BYTES = 8 * MAX_DOCUMENT_BYTES;
 export const DOCUMENT_MEDIA_TYPES = ["application/pdf", "image/jpeg", "image/png"];
 export const UPLOAD_CONTENT_TYPE = "application/octet-stream";
 /** A header, because a file name often contains a PAN and proxies log URLs. */

@@ -82,13 +82,19 @@ const disclosureSchema = z.discriminatedUnion("kind", [
         sharedFields: z.array(z.string()),
         disclosedAt: instantSchema,
     }),
+    z.object({
+        kind: z.literal("investment_order"),
+        issuer: z.string(),
+        disclosedAt: instantSchema,
+    }),
 ]);
 export type Disclosure = z.output<typeof disclosureSchema>;
 
 export const listDisclosuresEndpoint = defineEndpoint({
     method: "GET",
     path: "/me/disclosures",
-    summary: "List every bureau pull and every sharing with a lender, newest first",
+    summary:
+        "List every bureau pull and every sharing with a lender or investment partner, newest first",
     access: "user",
     response: z.object({ disclosures: z.array(disclosureSchema) }),
 });

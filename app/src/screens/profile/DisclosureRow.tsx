@@ -2,6 +2,7 @@ import type { Disclosure } from "@seedhi/core/api/privacy";
 import { getIndianTime } from "@seedhi/core/rules/calendar";
 import Gauge from "lucide-react-native/icons/gauge";
 import Landmark from "lucide-react-native/icons/landmark";
+import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import ListRow from "../../components/ListRow";
@@ -20,6 +21,18 @@ export default function DisclosureRow({ disclosure }: DisclosureRowProps) {
         </AppText>
     );
 
+    if (disclosure.kind === "investment_order") {
+        return (
+            <ListRow
+                isBare
+                icon={TrendingUp}
+                iconTone="positive"
+                title={disclosure.issuer}
+                subtitle={t("disclosures.investmentOrder")}
+                trailing={time}
+            />
+        );
+    }
     if (disclosure.kind === "lender_share") {
         const fields = formatSharedFields(disclosure.sharedFields);
         return (

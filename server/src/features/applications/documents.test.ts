@@ -1,9 +1,11 @@
 import {
     getDocumentEndpoint,
     MAX_DOCUMENT_BYTES,
+    MAX_STORED_DOCUMENT_BYTES,
     removeDocumentEndpoint,
 } from "@seedhi/core/api/applications";
 import { listConsentsEndpoint, revokeConsentEndpoint } from "@seedhi/core/api/consents";
+import { exportDataEndpoint } from "@seedhi/core/api/privacy";
 import { DAY_MS } from "@seedhi/core/rules/calendar";
 import { fetchLenderRecord, sendLenderStatus } from "@seedhi/dev-server/standIns/lender/control";
 import { fetchDocumentAsLender } from "@seedhi/dev-server/standIns/lender/signedRequests";
@@ -13,7 +15,9 @@ import {
 } from "@seedhi/dev-server/testing/applicationDriver";
 import { SAMPLE_PDF, SAMPLE_PNG } from "@seedhi/dev-server/testing/documentFixtures";
 import { startTestServer } from "@seedhi/dev-server/testing/testServer";
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
+import { applicationDocuments } from "./tables";
 
 const server = await startTestServer();
 const type = "income_proof";
@@ -185,4 +189,25 @@ test.each([
     server.clock.advanceTime(30 * DAY_MS);
     await server.runScheduledJob("application-cleanup");
     expect((await user.findApplication(id)).documents).toHaveLength(expectedCount);
+});
+
+test("the data export includes a document's content", async () => {
+    const { user } = await createDraftWithDocument();
+    expect((await user.call(exportDataEndpoint)).records.application_documents).toMatchObject([
+        { contentBase64: SAMPLE_PDF.toString("base64") },
+    ]);
+});
+
+test("an upload past the user's storage limit is refused", async () => {
+    const { user, id } = await createDraftWithDocument();
+    await server.context.db
+        .update(applicationDocuments)
+        .set({ byteCount: MAX_STORED_DOCUMENT_BYTES })
+        .where(eq(applicationDocuments.applicationId, id));
+    const otherDraft = await user.saveDraft(
+        await createPartnerCard(server, { id: "other-premium-card", requiredDocuments: [type] }),
+    );
+    await expect(user.uploadDocument(otherDraft.id, type)).rejects.toMatchObject({
+        code: "document_storage_full",
+    });
 });

@@ -1,4 +1,8 @@
-import { DOCUMENT_MEDIA_TYPES, type ApplicationDocument } from "@seedhi/core/api/applications";
+import {
+    DOCUMENT_MEDIA_TYPES,
+    MAX_STORED_DOCUMENT_BYTES,
+    type ApplicationDocument,
+} from "@seedhi/core/api/applications";
 import { ApiError, createFieldError } from "@seedhi/core/api/errors";
 import type { DocumentType } from "@seedhi/core/api/lenders";
 import { DAY_MS } from "@seedhi/core/rules/calendar";
@@ -58,11 +62,31 @@ export async function listDocuments(context: Context, userId: string, applicatio
     return rows.map((row) => describeDocument(context, row));
 }
 
+function decryptDocument(context: Context, row: DocumentRow) {
+    const content = context.cipher.decrypt(row.encryptedContent, getEncryptionScope(row));
+    return { ...describeDocument(context, row), content };
+}
+
 export async function readDocument(context: Context, key: DocumentKey) {
     const [row] = await context.db.select().from(applicationDocuments).where(matchDocument(key));
     if (!row) throw new ApiError("not_found");
-    const content = context.cipher.decrypt(row.encryptedContent, getEncryptionScope(row));
-    return { ...describeDocument(context, row), content };
+    return decryptDocument(context, row);
+}
+
+export function exportDocument(context: Context, row: DocumentRow): object {
+    const { content, ...document } = decryptDocument(context, row);
+    return { ...document, contentBase64: content.toString("base64") };
+}
+
+async function requireStorageSpace(
+    transaction: Context,
+    userId: string,
+    byteCount: number,
+): Promise<void> {
+    const documents = await listDocuments(transaction, userId);
+    const storedByteCount = documents.reduce((total, document) => total + document.byteCount, 0);
+    if (storedByteCount + byteCount > MAX_STORED_DOCUMENT_BYTES)
+        throw new ApiError("document_storage_full");
 }
 
 export async function saveDocument(
@@ -91,6 +115,7 @@ export async function saveDocument(
             uploadedAt: clock.now(),
         };
         await db.delete(applicationDocuments).where(matchDocument(key));
+        await requireStorageSpace(transaction, userId, content.length);
         await db.insert(applicationDocuments).values({ ...key, ...values });
         await updateApplication(transaction, draft, { updatedAt: clock.now() });
     });

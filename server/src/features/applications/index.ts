@@ -9,7 +9,7 @@ import { decryptApplicant } from "./applicant";
 import { deleteExpiredApplicationData } from "./cleanup";
 import { deliverPendingMessage } from "./delivery";
 import { lenderDeliveryQueue, requeuePendingMessages } from "./deliveryQueue";
-import { describeDocument } from "./documents";
+import { exportDocument } from "./documents";
 import { registerLenderRoutes } from "./lenderRoutes";
 import { registerApplicationRoutes, registerDocumentRoutes } from "./routes";
 import { applicationDocuments, applications } from "./tables";
@@ -51,7 +51,7 @@ export const applicationsFeature: Feature = {
             table: applicationDocuments,
             matchUser: (userId) => eq(applicationDocuments.userId, userId),
             retention: null,
-            exportRow: describeDocument,
+            exportRow: exportDocument,
         }),
     ],
 };

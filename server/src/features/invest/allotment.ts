@@ -44,13 +44,14 @@ function logRefundedAllotment({ log }: Context, orderId: string): void {
 
 async function requestAllotment(
     context: Context,
-    { id, userId, instrument, principal }: OrderRow,
+    { id, userId, instrument, principal, chargeId, sharedAt }: OrderRow,
 ): Promise<Allotment> {
     const platform = requireInvestmentPlatform(context);
     const { profile, phone } = await getUser(context, userId);
     // The account's purge has erased the investor's details.
     if (!profile) return platform.cancelOrder(id);
 
+    if (!sharedAt) await updateOrder(context, chargeId, { sharedAt: context.clock.now() });
     return platform.placeOrder(id, {
         instrumentId: instrument.id,
         amount: principal,

@@ -1,4 +1,5 @@
 import { listHoldingsEndpoint } from "@seedhi/core/api/invest";
+import { listDisclosuresEndpoint } from "@seedhi/core/api/privacy";
 import { DAY_MS } from "@seedhi/core/rules/calendar";
 import { startMoneyServer } from "@seedhi/dev-server/testing/moneyDriver";
 import { beforeEach, expect, test } from "vitest";
@@ -91,4 +92,13 @@ test("50 parallel repeats create one order", async () => {
 test("a user cannot read another user's order", async () => {
     const order = await (await server.createPayer()).startOrder(BOND_ID, 10_000_00);
     await expect(payer.getOrder(order)).rejects.toMatchObject({ code: "not_found" });
+});
+
+test.each([
+    ["paid", 1],
+    ["declined", 0],
+])("a %s order appears %i times among the user's disclosures", async (outcome, expected) => {
+    await server.settleCharge(await payer.startOrder(BOND_ID, 10_000_00), outcome);
+    const { disclosures } = await payer.call(listDisclosuresEndpoint);
+    expect(disclosures.filter(({ kind }) => kind === "investment_order")).toHaveLength(expected);
 });

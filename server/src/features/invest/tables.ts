@@ -53,6 +53,8 @@ export const investmentOrders = pgTable(
         status: text().$type<Exclude<Order["status"], "matured">>().notNull(),
         startDate: date(),
         partnerRef: text(),
+        /** When the investor's details were first sent to the partner. */
+        sharedAt: instantColumn(),
         createdAt: instantColumn().notNull(),
         /** Set while the status is `pending`. */
         nextPollAt: instantColumn(),

@@ -1,6 +1,7 @@
 import type { Disclosure } from "@seedhi/core/api/privacy";
 import type { Context } from "../../context";
 import { listLenderSharings } from "../applications/sharings";
+import { listInvestorSharings } from "../invest/sharings";
 import { listBureauPulls } from "../score/pullLog";
 
 export async function listDisclosures(context: Context, userId: string): Promise<Disclosure[]> {
@@ -20,5 +21,14 @@ export async function listDisclosures(context: Context, userId: string): Promise
             disclosedAt: requestedAt.toISOString(),
         }),
     );
-    return [...sharings, ...pulls].toSorted((a, b) => b.disclosedAt.localeCompare(a.disclosedAt));
+    const orders = (await listInvestorSharings(context, userId)).map(
+        ({ issuer, sharedAt }): Disclosure => ({
+            kind: "investment_order",
+            issuer,
+            disclosedAt: sharedAt.toISOString(),
+        }),
+    );
+    return [...sharings, ...pulls, ...orders].toSorted((a, b) =>
+        b.disclosedAt.localeCompare(a.disclosedAt),
+    );
 }
