@@ -30,5 +30,11 @@ for (const directory of BUNDLE_DIRECTORIES) {
 
     const devSources = sources.filter((source) => /(^|\/)dev\/(app|server)\//.test(source));
     if (devSources.length > 0) throw new Error(`${directory} contains ${devSources.join(", ")}`);
+    if (
+        directory.startsWith("app/") &&
+        sources.some((source) => source.endsWith("locales/report.ts"))
+    ) {
+        throw new Error(`${directory} contains the languages that only the PDF needs`);
+    }
     console.log(`${directory}: ${sources.length} project files, none from dev/`);
 }
