@@ -213,6 +213,7 @@ CREATE TABLE "investment_orders" (
 	"status" text NOT NULL,
 	"start_date" date,
 	"partner_ref" text,
+	"shared_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
 	"next_poll_at" timestamp with time zone,
 	CONSTRAINT "investment_orders_chargeId_unique" UNIQUE("charge_id")

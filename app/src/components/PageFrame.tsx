@@ -3,6 +3,7 @@ import { use, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_CONTENT_STYLE } from "../theme/layout";
+import { useFocusedInputScroll } from "../utils/useFocusedInputScroll";
 import OfflineBanner from "./OfflineBanner";
 
 export interface PageContentProps {
@@ -33,6 +34,7 @@ export default function PageFrame({
 }: PageFrameProps) {
     const insets = useSafeAreaInsets();
     const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+    const { scrollRef, contentRef, handleLayout, handleScroll } = useFocusedInputScroll();
     const [isRefreshing, setIsRefreshing] = useState(false);
 
     function refreshContent(): void {
@@ -50,14 +52,24 @@ export default function PageFrame({
                 <ScrollView
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[PAGE_CONTENT_STYLE, { gap: 16 }]}
+                    ref={scrollRef}
+                    onLayout={handleLayout}
+                    onScroll={handleScroll}
+                    scrollEventThrottle={50}
                     refreshControl={
                         onRefresh && (
                             <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
                         )
                     }
                 >
-                    {children}
+                    <View
+                        ref={contentRef}
+                        collapsable={false}
+                        className="gap-4"
+                        style={PAGE_CONTENT_STYLE}
+                    >
+                        {children}
+                    </View>
                 </ScrollView>
             ) : (
                 <View className="flex-1">{children}</View>

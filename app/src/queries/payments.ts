@@ -42,9 +42,6 @@ export function useCheckout() {
 
     return useMutation({
         mutationFn: runCheckout,
-        // The checkout outlives its screen, and an unobserved pending mutation is checked every
-        // `gcTime`. The default of 0 would spin a timer for as long as the page is open.
-        gcTime: MINUTE_MS,
         onSettled: () => void queryClient.invalidateQueries(),
     });
 }

@@ -19,7 +19,7 @@ function createQueryClient(): QueryClient {
                 staleTime: 30_000,
             },
             // The default mode holds an offline mutation and sends it on reconnecting.
-            mutations: { networkMode: "always", gcTime: 0 },
+            mutations: { networkMode: "always" },
         },
     });
 }

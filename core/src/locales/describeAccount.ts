@@ -5,14 +5,17 @@ export function describeLender(translator: Translator, lenderName: string | null
     return lenderName ?? translator.t("unnamedLender", { ns: "credit" });
 }
 
-/** Returns a label such as `Nilgiri Bank · Credit card ending 4417`. */
-export function describeAccount(
-    translator: Translator,
-    account: Pick<AccountSummary, "lenderName" | "numberSuffix" | "type">,
-): string {
+export type NamedAccount = Pick<AccountSummary, "lenderName" | "numberSuffix" | "type">;
+
+/** Returns a label such as `Credit card ending 4417`. */
+export function describeAccountProduct(translator: Translator, account: NamedAccount): string {
     const t = translator.getFixedT(null, "credit");
     const type = t(`accountTypes.${account.type}`);
     const suffix = account.numberSuffix;
-    const product = suffix === null ? type : t("accountEnding", { type, suffix });
-    return `${describeLender(translator, account.lenderName)} · ${product}`;
+    return suffix === null ? type : t("accountEnding", { type, suffix });
+}
+
+/** Returns a label such as `Nilgiri Bank · Credit card ending 4417`. */
+export function describeAccount(translator: Translator, account: NamedAccount): string {
+    return `${describeLender(translator, account.lenderName)} · ${describeAccountProduct(translator, account)}`;
 }

@@ -1,16 +1,15 @@
-import type { AccountSummary } from "@seedhi/core/api/score";
+import {
+    describeAccountProduct,
+    describeLender,
+    type NamedAccount,
+} from "@seedhi/core/locales/describeAccount";
 import { useTranslation } from "react-i18next";
 
-type NamedAccount = Pick<AccountSummary, "lenderName" | "numberSuffix" | "type">;
-
 export function useAccountLabels() {
-    const { t } = useTranslation("credit");
+    const { i18n } = useTranslation();
     return {
         getLenderLabel: ({ lenderName }: Pick<NamedAccount, "lenderName">) =>
-            lenderName ?? t("unnamedLender"),
-        getAccountLabel: ({ type, numberSuffix }: NamedAccount) =>
-            numberSuffix === null
-                ? t(`accountTypes.${type}`)
-                : t("accountEnding", { type: t(`accountTypes.${type}`), suffix: numberSuffix }),
+            describeLender(i18n, lenderName),
+        getAccountLabel: (account: NamedAccount) => describeAccountProduct(i18n, account),
     };
 }

@@ -54,7 +54,7 @@ export default function PlanForm({ snapshotId, position, savedBudget, onSaved }:
         <>
             <ErrorNotice error={mutation.error} />
             <Button
-                label={t(savedBudget ? "saveBudget" : "start")}
+                label={t(savedBudget ? "saveAmount" : "start")}
                 requiresNetwork
                 isLoading={mutation.isPending}
                 onPress={submitForm}
