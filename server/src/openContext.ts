@@ -6,7 +6,7 @@ import { createPartners } from "./partners";
 import { createCipher } from "./platform/cipher";
 import { systemClock } from "./platform/clock";
 import { createDatabase, createPool } from "./platform/database";
-import { createQueueConnection } from "./platform/jobs";
+import { createQueueConnection, logUnhandledQueueErrors } from "./platform/jobs";
 import { verifyKeys } from "./platform/keyCheck";
 import { createLogger } from "./platform/logger";
 import { migrateDatabase } from "./platform/migrate";
@@ -27,6 +27,7 @@ export async function openContext(
         maintenanceIntervalSeconds: 15,
     });
     boss.on("error", (err) => log.warn({ err }, "Job queue error"));
+    const removeRejectionListener = runsJobs ? logUnhandledQueueErrors(log) : undefined;
 
     await migrateDatabase(
         config.DATABASE_URL,
@@ -39,6 +40,7 @@ export async function openContext(
     async function closeContext(): Promise<void> {
         await boss.stop({ graceful: false });
         await pool.end();
+        removeRejectionListener?.();
     }
 
     await verifyKeys(context).catch(async (error: unknown) => {

@@ -1,6 +1,7 @@
 import type PgBoss from "pg-boss";
 import type { Context } from "../context";
 import type { Database } from "./database";
+import type { Logger } from "./logger";
 
 type QueueOptions = PgBoss.RetryOptions & PgBoss.ExpirationOptions;
 
@@ -58,8 +59,30 @@ export function scheduleJob(
     };
 }
 
+class QueueQueryError extends Error {
+    override name = "QueueQueryError";
+}
+
 export function createQueueConnection(db: Database): PgBoss.Db {
-    return { executeSql: (text, values) => db.$client.query(text, values) };
+    return {
+        executeSql: (text, values) =>
+            db.$client.query(text, values).catch((cause: Error) => {
+                throw new QueueQueryError(cause.message, { cause });
+            }),
+    };
+}
+
+/**
+ * pg-boss's cron worker does not await the query that completes a tick, so a database error there
+ * would terminate the process. Any other rejection still does. Returns the listener's remover.
+ */
+export function logUnhandledQueueErrors(log: Logger): () => void {
+    function handleRejection(err: unknown): void {
+        if (!(err instanceof QueueQueryError)) throw err;
+        log.warn({ err }, "Job queue error");
+    }
+    process.on("unhandledRejection", handleRejection);
+    return () => process.off("unhandledRejection", handleRejection);
 }
 
 /** Inside `runInTransaction`, the job commits or rolls back with the transaction. */

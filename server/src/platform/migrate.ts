@@ -20,6 +20,8 @@ export async function migrateDatabase(
     jobHandlers: JobHandler[],
 ): Promise<void> {
     const client = new pg.Client(databaseUrl);
+    // Without a listener, a lost connection terminates the process. The next query reports it.
+    client.on("error", () => undefined);
     await client.connect();
     try {
         await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK_ID]);
@@ -30,6 +32,7 @@ export async function migrateDatabase(
             if (cron)
                 await boss.schedule(queue.name, cron, {}, { ...queue.options, tz: "Asia/Kolkata" });
         }
+        await client.query("select pg_advisory_unlock($1)", [MIGRATION_LOCK_ID]);
     } finally {
         await client.end();
     }

@@ -6,16 +6,49 @@ import { summarizeError } from "./logger";
 
 const POLL_INTERVAL_MS = 500;
 const CRON_POLL_INTERVAL_MS = 5000;
+// Together they stay below the shortest job expiry, which is 30 seconds.
+const MAX_OUTCOME_ATTEMPTS = 20;
+const OUTCOME_RETRY_DELAY_MS = 1000;
 
-async function runJob(context: Context, handler: JobHandler, job: PgBoss.Job): Promise<void> {
+async function sleepUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
+    await sleep(delayMs, undefined, { signal }).catch(() => undefined);
+}
+
+/** Retries through a database restart. A job with no saved outcome waits until it expires. */
+async function saveOutcome(
+    writeOutcome: () => Promise<unknown>,
+    signal: AbortSignal,
+): Promise<void> {
+    for (let attempt = 1; ; attempt++) {
+        try {
+            await writeOutcome();
+            return;
+        } catch (error) {
+            if (attempt === MAX_OUTCOME_ATTEMPTS || signal.aborted) throw error;
+        }
+        await sleepUnlessAborted(OUTCOME_RETRY_DELAY_MS, signal);
+    }
+}
+
+async function runJob(
+    context: Context,
+    handler: JobHandler,
+    job: PgBoss.Job,
+    signal: AbortSignal,
+): Promise<void> {
+    const { boss, log } = context;
+    const logFields = { queue: job.name, jobId: job.id };
+
+    let writeOutcome = () => boss.complete(job.name, job.id);
     try {
         await handler.handle(context, job.data);
-        await context.boss.complete(job.name, job.id);
     } catch (err) {
-        context.log.warn({ err, queue: job.name, jobId: job.id }, "Job failed");
-        // If the failure cannot be recorded either, the job expires and is then retried.
-        await context.boss.fail(job.name, job.id, summarizeError(err)).catch(() => undefined);
+        log.warn({ err, ...logFields }, "Job failed");
+        writeOutcome = () => boss.fail(job.name, job.id, summarizeError(err));
     }
+    await saveOutcome(writeOutcome, signal).catch((err: unknown) =>
+        log.warn({ err, ...logFields }, "Job outcome was not saved"),
+    );
 }
 
 // `boss.work` is not used: it sleeps between batches and fails a whole batch on one exception.
@@ -36,11 +69,12 @@ async function pollQueue(
 
         const jobs = await context.boss.fetch<object>(handler.queue.name, { batchSize });
         for (const job of jobs) {
-            const run = runJob(context, handler, job).finally(() => runningJobs.delete(run));
+            const run = runJob(context, handler, job, signal).finally(() =>
+                runningJobs.delete(run),
+            );
             runningJobs.add(run);
         }
-        if (jobs.length < batchSize)
-            await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
+        if (jobs.length < batchSize) await sleepUnlessAborted(intervalMs, signal);
     }
     await Promise.all(runningJobs);
 }
