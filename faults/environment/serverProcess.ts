@@ -16,6 +16,7 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
     const port = await findFreePort();
     // The metrics port is the only sign that a worker has started.
     const portSetting = role === "api" ? "PORT" : "METRICS_PORT";
+    const reportedSqlStates = new Set<string>();
     let child: ChildProcess | undefined;
     process.on("exit", () => child?.kill("SIGKILL"));
 
@@ -33,7 +34,10 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
         });
         // A retry would otherwise hide such an error.
         createInterface(startedChild.stdout).on("line", (line) => {
-            if (DEFECT_SQLSTATE_PATTERN.test(line)) report.addViolation(`${name} logged ${line}`);
+            const sqlState = DEFECT_SQLSTATE_PATTERN.exec(line)?.[0];
+            if (sqlState === undefined || reportedSqlStates.has(sqlState)) return;
+            reportedSqlStates.add(sqlState);
+            report.addViolation(`${name} logged ${line}`);
         });
         await waitForHttpServer(`http://127.0.0.1:${port}`);
     }

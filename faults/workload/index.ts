@@ -7,6 +7,8 @@ import { buyHealthReport, payBill, placeOrder } from "./payments";
 
 const USER_ARRIVAL_INTERVAL_MS = 450;
 const MAX_THINK_TIME_MS = 1000;
+// Bounds the run: the last few users can otherwise retry against new faults for minutes.
+const MAX_FAULT_TIME_AFTER_LAST_ARRIVAL_MS = 90_000;
 
 const SHUFFLED_OPERATIONS = [
     { name: "token refresh", runOperation: refreshTokens },
@@ -35,6 +37,7 @@ export async function runWorkload(
     let startedCount = 0;
 
     function recordStart(): void {
+        if (!faultController.signal.aborted) report.addToFigure("Operations started during faults");
         if (++startedCount === operationCount) faultController.abort();
     }
 
@@ -63,8 +66,13 @@ export async function runWorkload(
         }
     }
 
+    const userCount = operationCount / OPERATIONS_PER_USER;
+    setTimeout(
+        () => faultController.abort(),
+        userCount * USER_ARRIVAL_INTERVAL_MS + MAX_FAULT_TIME_AFTER_LAST_ARRIVAL_MS,
+    );
     await Promise.all(
-        Array.from({ length: operationCount / OPERATIONS_PER_USER }, (_, userIndex) =>
+        Array.from({ length: userCount }, (_, userIndex) =>
             report.runChecked(`sign-in of user ${userIndex}`, () => runUser(userIndex)),
         ),
     );

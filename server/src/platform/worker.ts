@@ -10,10 +10,6 @@ const CRON_POLL_INTERVAL_MS = 5000;
 const MAX_OUTCOME_ATTEMPTS = 20;
 const OUTCOME_RETRY_DELAY_MS = 1000;
 
-async function sleepUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
-    await sleep(delayMs, undefined, { signal }).catch(() => undefined);
-}
-
 /** Retries through a database restart. A job with no saved outcome waits until it expires. */
 async function saveOutcome(
     writeOutcome: () => Promise<unknown>,
@@ -26,7 +22,7 @@ async function saveOutcome(
         } catch (error) {
             if (attempt === MAX_OUTCOME_ATTEMPTS || signal.aborted) throw error;
         }
-        await sleepUnlessAborted(OUTCOME_RETRY_DELAY_MS, signal);
+        await sleep(OUTCOME_RETRY_DELAY_MS);
     }
 }
 
@@ -74,7 +70,8 @@ async function pollQueue(
             );
             runningJobs.add(run);
         }
-        if (jobs.length < batchSize) await sleepUnlessAborted(intervalMs, signal);
+        if (jobs.length < batchSize)
+            await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
     }
     await Promise.all(runningJobs);
 }
