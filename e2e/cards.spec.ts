@@ -65,7 +65,7 @@ test("the filter sheet narrows the list by type and bank", async ({ page }) => {
     const sheet = page.getByRole("dialog");
     await sheet.getByRole("checkbox", { name: "Secured" }).click();
     await checkScreen(page, "cards-filters");
-    await findButton(page, "All 16 banks").click();
+    await expect(findButton(page, /^Show \d+ cards$/)).toBeInViewport();
     await sheet.getByRole("checkbox", { name: "Nilgiri Bank" }).click();
     await findButton(page, "Show 1 card").click();
     await expect(findButton(page, /^Nilgiri .*Deposit from/)).toBeVisible();

@@ -1,6 +1,5 @@
 import { listCardsWithinReach, listOffersAtRisk } from "@seedhi/core/rules/eligibility/nearMisses";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import CreditCard from "lucide-react-native/icons/credit-card";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -34,13 +33,14 @@ export default function CardsWithinReach({ projectedLow, projectedHigh }: CardsW
 
     if (overview.missingInput === "income") {
         return (
-            <ListRow
-                isBare
-                icon={CreditCard}
-                title={t("reach.promptTitle")}
-                subtitle={t("reach.promptSubtitle")}
-                onPress={() => navigation.navigate("Eligibility")}
-            />
+            <View className="rounded-2xl bg-positive-tint px-4 py-1">
+                <ListRow
+                    isBare
+                    title={t("reach.promptTitle")}
+                    subtitle={t("reach.promptSubtitle")}
+                    onPress={() => navigation.navigate("Eligibility")}
+                />
+            </View>
         );
     }
 

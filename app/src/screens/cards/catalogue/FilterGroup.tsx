@@ -8,13 +8,14 @@ interface FilterGroupProps {
     children: ReactNode;
 }
 
+/** One scrolling line, so that the sheet's buttons stay in view for any number of options. */
 export default function FilterGroup({ label, children }: FilterGroupProps) {
     return (
         <View role="group" aria-label={label}>
             <AppText variant="label" tone="muted">
                 {label}
             </AppText>
-            <ChipRow>{children}</ChipRow>
+            <ChipRow isScrollable>{children}</ChipRow>
         </View>
     );
 }

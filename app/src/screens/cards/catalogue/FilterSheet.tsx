@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../../components/Button";
@@ -16,8 +15,6 @@ import {
 import FilterGroup from "./FilterGroup";
 import TypeChips, { type FilterProps } from "./TypeChips";
 
-const INITIAL_ISSUER_COUNT = 6;
-
 interface FilterSheetProps extends FilterProps, Pick<SheetProps, "isOpen" | "onClose"> {
     cards: RankedCard[];
     matchCount: number;
@@ -32,9 +29,6 @@ export default function FilterSheet({
     onClose,
 }: FilterSheetProps) {
     const { t } = useTranslation("cards");
-    const [showsAllIssuers, setShowsAllIssuers] = useState(false);
-    const issuers = listIssuers(cards);
-    const visibleIssuers = showsAllIssuers ? issuers : issuers.slice(0, INITIAL_ISSUER_COUNT);
     const feeOptions: { feeLimit: CardFilters["feeLimit"]; label: string }[] = [
         { feeLimit: null, label: t("filters.anyFee") },
         { feeLimit: "lifetimeFree", label: t("fee.lifetimeFree") },
@@ -45,7 +39,7 @@ export default function FilterSheet({
     ];
 
     return (
-        <Sheet title={t("filters.title")} isOpen={isOpen} onClose={onClose}>
+        <Sheet title={t("filters.title")} isOpen={isOpen} onClose={onClose} isDraggedByHandleOnly>
             <FilterGroup label={t("filters.order")}>
                 {CARD_ORDERS.map((order) => (
                     <Chip
@@ -70,7 +64,7 @@ export default function FilterSheet({
                 ))}
             </FilterGroup>
             <FilterGroup label={t("filters.bank")}>
-                {visibleIssuers.map(({ id, name }) => (
+                {listIssuers(cards).map(({ id, name }) => (
                     <Chip
                         key={id}
                         role="checkbox"
@@ -82,14 +76,6 @@ export default function FilterSheet({
                     />
                 ))}
             </FilterGroup>
-            {visibleIssuers.length < issuers.length && (
-                <Button
-                    label={t("filters.allBanks", { bankCount: issuers.length })}
-                    variant="text"
-                    className="-mx-4 -mt-4 self-start"
-                    onPress={() => setShowsAllIssuers(true)}
-                />
-            )}
             <View className="flex-row gap-3">
                 <Button
                     label={t("filters.clear")}

@@ -24,7 +24,7 @@ export default function ComparisonTable({ cards, profile }: ComparisonTableProps
 
     return (
         <>
-            <View className="flex-row gap-2 border-b border-line px-9 pb-3">
+            <View className="flex-row gap-4 border-b border-line px-9 pb-3">
                 {cards.map((card) => (
                     <Pressable
                         key={card.id}
