@@ -144,6 +144,12 @@ test("a changed budget appears on the saved plan", async () => {
     await expectText("₹30,000");
 });
 
+test("a plan with a card payment opens the credit card billers", async () => {
+    await openRoute("Plan", getPlanEndpoint, () => ({ plan: createPlan(60_000_00) }));
+    await pressControl("Pay a card bill");
+    expect(await screen.findByRole("heading", { name: "Credit card" })).toBeVisible();
+});
+
 test("a plan whose steps are all done is shown as complete", async () => {
     const plan = createPlan(60_000_00);
     await openRoute("Plan", getPlanEndpoint, () => ({

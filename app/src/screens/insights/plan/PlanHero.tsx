@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
 import Badge from "../../../components/Badge";
+import Button from "../../../components/Button";
 import GradientCard from "../../../components/GradientCard";
+import { useAppNavigation } from "../../../utils/useAppNavigation";
 
 interface PlanHeroProps {
     plan: Plan;
@@ -14,7 +16,9 @@ interface PlanHeroProps {
 
 export default function PlanHero({ plan, bureau }: PlanHeroProps) {
     const { t } = useTranslation(["plan", "credit"]);
-    const { amountThisMonth, initialAmount, totalAmount, startedAt } = plan;
+    const navigation = useAppNavigation();
+    const { snapshotId, monthlyBudget, amountThisMonth, initialAmount, totalAmount, startedAt } =
+        plan;
     const clearedAmount = initialAmount - totalAmount;
 
     return (
@@ -41,6 +45,12 @@ export default function PlanHero({ plan, bureau }: PlanHeroProps) {
                     ? t("hero.progress", { amount: clearedAmount, date: startedAt })
                     : t("hero.awaitingReport")}
             </AppText>
+            <Button
+                label={t("changeBudget")}
+                variant="onGradient"
+                className="mt-3"
+                onPress={() => navigation.navigate("PlanBudget", { snapshotId, monthlyBudget })}
+            />
         </GradientCard>
     );
 }

@@ -9,6 +9,7 @@ import ConfirmSheet from "../../../components/ConfirmSheet";
 import DetailPage from "../../../components/DetailPage";
 import EmptyState from "../../../components/EmptyState";
 import { useDeletePlan } from "../../../queries/insights";
+import { useIsUnavailable } from "../../../queries/payments";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
 import Footnote from "../Footnote";
 import ExcludedDebts from "./ExcludedDebts";
@@ -26,12 +27,16 @@ export default function PlanOverview({ plan, report }: PlanOverviewProps) {
     const navigation = useAppNavigation();
     const deletion = useDeletePlan();
     const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-    const { snapshotId, monthlyBudget, steps, completedSteps } = plan;
-    const dock = steps.length > 0 && (
+    const isBillPayUnavailable = useIsUnavailable("bills");
+    const { steps, completedSteps } = plan;
+    const hasCardPayment = steps.some(
+        ({ account, amountThisMonth }) => account.group === "credit_card" && amountThisMonth > 0,
+    );
+
+    const dock = hasCardPayment && !isBillPayUnavailable && (
         <Button
-            label={t("changeBudget")}
-            variant="secondary"
-            onPress={() => navigation.navigate("PlanBudget", { snapshotId, monthlyBudget })}
+            label={t("payCardBill")}
+            onPress={() => navigation.navigate("Billers", { category: "credit_card" })}
         />
     );
 
