@@ -16,9 +16,10 @@ import RewardBalanceTile from "../rewards/RewardBalanceTile";
 import HeaderActions from "../shared/HeaderActions";
 import GuestCard from "./GuestCard";
 import ScoreCard from "./ScoreCard";
+import TopCardsSection from "./TopCardsSection";
 
 export default function HomeScreen() {
-    const { t } = useTranslation(["home", "common"]);
+    const { t } = useTranslation(["home", "auth", "common"]);
     const { queryClient } = useRuntime();
     const isSignedIn = useIsSignedIn();
     const name = useAccount().data?.profile?.name;
@@ -27,7 +28,7 @@ export default function HomeScreen() {
     return (
         <PageFrame isTinted onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
             <TabHeader
-                eyebrow={t("greeting")}
+                eyebrow={t(name ? "greeting" : "auth:signIn.eyebrow")}
                 title={name ?? t("common:appName")}
                 actions={<HeaderActions />}
             />
@@ -41,7 +42,10 @@ export default function HomeScreen() {
                     <HomeOffersSection />
                 </>
             ) : (
-                <GuestCard />
+                <>
+                    <GuestCard />
+                    <TopCardsSection />
+                </>
             )}
             <HomeBillsSection />
             <View className="mt-3 flex-row gap-4">

@@ -23,6 +23,7 @@ export default function ScoreCard({ overview }: ScoreCardProps) {
     const { outcome, score, change, fetchedAt, snapshotId } = overview;
     const bureau = t(`credit:bureaus.${overview.bureau}`);
     const openScore = () => navigation.navigate("ScoreTab", { screen: "Score", pop: true });
+    const openVerification = () => navigation.navigate("Verification", { bureau: overview.bureau });
 
     if (score === null || snapshotId === null) {
         if (outcome === "scored") return null;
@@ -32,7 +33,7 @@ export default function ScoreCard({ overview }: ScoreCardProps) {
                 message={t(`score:outcomes.${outcome}.message`, { bureau })}
                 actionLabel={t(`outcomeActions.${outcome}`)}
                 isLoading={outcome === "pending"}
-                onAction={openScore}
+                onAction={overview.challenge ? openVerification : openScore}
             />
         );
     }

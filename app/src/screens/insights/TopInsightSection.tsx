@@ -1,3 +1,4 @@
+import type { Factor } from "@seedhi/core/api/creditReport";
 import { findTopInsight } from "@seedhi/core/rules/insights/deriveInsights";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -11,6 +12,8 @@ import InsightStep from "./InsightStep";
 
 interface TopInsightSectionProps {
     snapshotId: string;
+    /** Considers only the insights about this factor. */
+    factor?: Factor;
     /** Omits the step under the insight's heading. */
     isCompact?: boolean;
     /** Follows the insight, and is rendered even while that loads or fails. */
@@ -19,12 +22,16 @@ interface TopInsightSectionProps {
 
 export default function TopInsightSection({
     snapshotId,
+    factor,
     isCompact = false,
     children,
 }: TopInsightSectionProps) {
     const { t } = useTranslation("insightScreens");
     const navigation = useAppNavigation();
-    const insight = findTopInsight(useInsights(snapshotId).data?.insights ?? []);
+    const insights = useInsights(snapshotId).data?.insights ?? [];
+    const insight = findTopInsight(
+        factor ? insights.filter((candidate) => candidate.factor === factor) : insights,
+    );
     if (!insight && !children) return null;
 
     return (

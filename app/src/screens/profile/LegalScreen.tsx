@@ -39,15 +39,15 @@ export default function LegalScreen() {
                     <ListRow
                         isBare
                         icon={Mail}
-                        title={officer.email}
-                        subtitle={t("legal.email")}
+                        title={t("legal.email")}
+                        subtitle={officer.email}
                         onPress={() => contactLink.mutate(`mailto:${officer.email}`)}
                     />
                     <ListRow
                         isBare
                         icon={Phone}
-                        title={officer.phone}
-                        subtitle={t("legal.phone")}
+                        title={t("legal.phone")}
+                        subtitle={officer.phone}
                         onPress={() =>
                             contactLink.mutate(`tel:${officer.phone.replace(/[^\d+]/g, "")}`)
                         }

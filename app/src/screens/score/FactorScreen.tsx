@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import AppText from "../../components/AppText";
 import DetailPage from "../../components/DetailPage";
 import QueryView from "../../components/QueryView";
 import type { ScreenProps } from "../../navigation/types";
 import { useFactorEvidence } from "../../queries/score";
+import Footnote from "../insights/Footnote";
+import TopInsightSection from "../insights/TopInsightSection";
 import CreditAgeEvidence from "./evidence/CreditAgeEvidence";
 import EnquiryEvidence from "./evidence/EnquiryEvidence";
 import FactorPanel from "./evidence/FactorPanel";
@@ -30,10 +31,9 @@ export default function FactorScreen({ route }: ScreenProps<"Factor">) {
                 {(evidence) => (
                     <>
                         <FactorPanel factor={factor} factors={evidence.factors} />
+                        <TopInsightSection snapshotId={snapshotId} factor={factor} />
                         <Evidence {...evidence} />
-                        <AppText variant="meta" tone="muted" className="text-center">
-                            {t("evidence.asOf", { date: evidence.reportDate })}
-                        </AppText>
+                        <Footnote text={t("evidence.asOf", { date: evidence.reportDate })} />
                     </>
                 )}
             </QueryView>

@@ -56,12 +56,26 @@ test.each([
     [/Payments on time/, "12 days late"],
     [/Total limit in use/, "₹1,08,000 of a ₹1,50,000 limit"],
     [/Oldest account/, "Apr 2020"],
-    [/In the last 6 months/, "14 Dec 2026 · counts until 14 Jun 2027"],
+    [/In the last 6 months/, "14 Dec 2026 · drops off 15 Jun 2027"],
     [/Open accounts/, "Credit card ending 9032"],
 ])("the factor tile %s opens its evidence", async (tile, expected) => {
     await openScore();
     await pressControl(tile);
     expect(await screen.findByText(expected)).toBeVisible();
+});
+
+test("a factor's screen shows the next step for that factor", async () => {
+    await openScore();
+    await pressControl(/Total limit in use/);
+    expect(await screen.findByText(/to bring your total use under 30%/)).toBeVisible();
+});
+
+test("a factor's screen omits the steps of other factors", async () => {
+    await openScore();
+    await screen.findByText(/of your card limits/);
+    await pressControl(/Oldest account/);
+    await screen.findByText("Accounts, oldest first");
+    expect(screen.queryByText(/of your card limits/)).toBeNull();
 });
 
 test.each([
@@ -104,5 +118,16 @@ test("an alternate mobile number is normalized", async () => {
 test("gender and address have no default values", async () => {
     await openChallenge({ kind: "demographics" });
     await pressControl("Send to CIBIL");
-    await waitFor(() => expect(screen.getAllByText("Please fill this in.")).toHaveLength(4));
+    expect(await screen.findAllByText("Please choose one.")).toHaveLength(2);
+    expect(screen.getAllByText("Please fill this in.")).toHaveLength(2);
+});
+
+test("Home opens a pending challenge directly", async () => {
+    const device = createTestDevice();
+    device.server.setHandler(getScoreEndpoint, () =>
+        createUnscoredOverview({ outcome: "needs_verification", challenge: { kind: "otp" } }),
+    );
+    await renderSignedInApp(device);
+    await pressControl("Confirm it’s me");
+    expect(await screen.findByRole("heading", { name: "Confirm with CIBIL" })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type { FactorEvidence } from "@seedhi/core/api/score";
+import { addCalendarDays } from "@seedhi/core/rules/calendar";
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
@@ -34,7 +35,7 @@ export default function EnquiryEvidence({ enquiries, factors }: FactorEvidence) 
                                     title={getLenderLabel(enquiry)}
                                     subtitle={t(`evidence.enquiries.${name}.detail`, {
                                         date: enquiry.enquiredOn,
-                                        until: enquiry.countsUntil,
+                                        leavesOn: addCalendarDays(enquiry.countsUntil, 1),
                                     })}
                                 />
                             ))}

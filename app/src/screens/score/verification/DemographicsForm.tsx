@@ -25,7 +25,7 @@ export default function DemographicsForm({ onAnswer, renderPage }: ChallengeForm
         <>
             <FieldFrame
                 label={t("verification.gender")}
-                errorCause={gender.fieldState.error?.message}
+                errorCause={gender.fieldState.error && "choice_required"}
             >
                 <SegmentedControl
                     label={t("verification.gender")}
@@ -54,7 +54,7 @@ export default function DemographicsForm({ onAnswer, renderPage }: ChallengeForm
                 options={[{ value: "", label: t("verification.chooseState") }, ...stateOptions]}
                 selectedValue={state.field.value}
                 onSelect={state.field.onChange}
-                errorCause={state.fieldState.error?.message}
+                errorCause={state.fieldState.error && "choice_required"}
             />
         </>,
         submitForm,

@@ -27,7 +27,7 @@ export default function QuestionsForm({ questions, onAnswer, renderPage }: Quest
                 control={control}
                 name={`answers.${index}.value`}
                 render={({ field, fieldState }) => (
-                    <FieldFrame label={text} errorCause={fieldState.error?.message}>
+                    <FieldFrame label={text} errorCause={fieldState.error && "choice_required"}>
                         <ChipRow>
                             {choices.map(({ id, text: label }) => (
                                 <Chip
