@@ -7,7 +7,10 @@ import { lenders, products } from "../lenders/tables";
 import { getUserForUpdate } from "../profile/users";
 import { applications } from "./tables";
 
-export function selectApplications({ db }: Context, ...conditions: (SQL | undefined)[]) {
+export function selectApplications(
+    { db }: Pick<Context, "db">,
+    ...conditions: (SQL | undefined)[]
+) {
     return db
         .select({
             ...getTableColumns(applications),

@@ -1,6 +1,7 @@
 import type { Application } from "@seedhi/core/api/applications";
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { listDocuments } from "./documents";
 import { getOwnApplication, selectApplications, type StoredApplication } from "./store";
 import { applications } from "./tables";
@@ -37,11 +38,15 @@ export async function getApplication(
     };
 }
 
-export async function listApplications(context: Context, userId: string): Promise<Application[]> {
-    const rows = await selectApplications(context, eq(applications.userId, userId)).orderBy(
+const getListQuery = definePreparedQuery("applications_by_user", (db) =>
+    selectApplications({ db }, eq(applications.userId, sql.placeholder("userId"))).orderBy(
         desc(applications.updatedAt),
         applications.id,
-    );
+    ),
+);
+
+export async function listApplications(context: Context, userId: string): Promise<Application[]> {
+    const rows = await getListQuery(context.db).execute({ userId });
     if (rows.length === 0) return [];
 
     const documents = await listDocuments(context, userId);

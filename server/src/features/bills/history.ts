@@ -1,16 +1,17 @@
 import type { BillerSummary, BillPayment } from "@seedhi/core/api/bills";
 import { ApiError } from "@seedhi/core/api/errors";
 import type { OpenItem } from "@seedhi/core/rules/retention";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { buildPage, matchPage, PAGE_QUERY_LIMIT } from "../../platform/pagination";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { describeCharge, describeOpenCharge } from "../payments/service";
 import { charges, type ChargeRow } from "../payments/tables";
 import { billerSummaryColumns } from "./billers";
 import { decryptPaymentDetails } from "./paymentDetails";
 import { billers, billPayments, type BillPaymentRow } from "./tables";
 
-function selectPayments({ db }: Context) {
+function selectPayments({ db }: Pick<Context, "db">) {
     return db
         .select({ payment: billPayments, charge: charges, biller: billerSummaryColumns })
         .from(billPayments)
@@ -56,11 +57,22 @@ export async function getPayment(
     return describePayment(context, row);
 }
 
-export async function listPayments(context: Context, userId: string, cursor?: string) {
-    const rows = await selectPayments(context)
-        .where(matchPage(billPayments, userId, cursor))
+function selectPage(context: Pick<Context, "db">, condition: SQL) {
+    return selectPayments(context)
+        .where(condition)
         .orderBy(desc(billPayments.sequence))
         .limit(PAGE_QUERY_LIMIT);
+}
+
+const getFirstPageQuery = definePreparedQuery("latest_bill_payments", (db) =>
+    selectPage({ db }, eq(billPayments.userId, sql.placeholder("userId"))),
+);
+
+export async function listPayments(context: Context, userId: string, cursor?: string) {
+    const rows =
+        cursor === undefined
+            ? await getFirstPageQuery(context.db).execute({ userId })
+            : await selectPage(context, matchPage(billPayments, userId, cursor));
     return buildPage(rows.map((row) => describePayment(context, row)));
 }
 

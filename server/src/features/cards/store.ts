@@ -2,6 +2,7 @@ import { eq, max } from "drizzle-orm";
 import type { Context } from "../../context";
 import { getExcludedValue, splitIntoBatches } from "../../platform/bulkWrite";
 import { acquireTransactionLock, getOnlyRow, runInTransaction } from "../../platform/database";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { saveIndicativeCriteria } from "../lenders/policies";
 import { upsertProducts } from "../lenders/products";
 import { cardCatalogueRevisions, cards, type CardRecord } from "./tables";
@@ -19,11 +20,12 @@ export async function findCardRecord(
     return row?.record;
 }
 
+const getRevisionQuery = definePreparedQuery("card_catalogue_revision", (db) =>
+    db.select({ id: max(cardCatalogueRevisions.id) }).from(cardCatalogueRevisions),
+);
+
 export async function getCatalogueRevision({ db }: Context): Promise<number> {
-    const rows = await db
-        .select({ id: max(cardCatalogueRevisions.id) })
-        .from(cardCatalogueRevisions);
-    return getOnlyRow(rows).id ?? 0;
+    return getOnlyRow(await getRevisionQuery(db).execute()).id ?? 0;
 }
 
 /** Upserts each card with its product and indicative criteria. Each issuer must be a lender. */

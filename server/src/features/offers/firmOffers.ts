@@ -1,9 +1,10 @@
 import type { FirmOffer } from "@seedhi/core/api/eligibility";
 import { ApiError } from "@seedhi/core/api/errors";
 import { getIndianDate } from "@seedhi/core/rules/calendar";
-import { and, eq, gte, lte } from "drizzle-orm";
+import { and, eq, gte, lte, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { runInTransaction } from "../../platform/database";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { getProduct } from "../lenders/products";
 import { getActiveUserForUpdate } from "../profile/users";
 import { firmOffers } from "./tables";
@@ -53,19 +54,23 @@ export function recordFirmOffer(context: Context, input: FirmOfferInput): Promis
     });
 }
 
+const getOffersQuery = definePreparedQuery("unexpired_firm_offers", (db) =>
+    db
+        .select({ productId: firmOffers.productId, offer: offerColumns })
+        .from(firmOffers)
+        .where(
+            and(
+                eq(firmOffers.userId, sql.placeholder("userId")),
+                gte(firmOffers.expiresOn, sql.placeholder("today")),
+            ),
+        ),
+);
+
 /** Returns the user's unexpired offers by product id. */
 export async function getFirmOffers(
     { db, clock }: Context,
     userId: string,
 ): Promise<Map<string, FirmOffer>> {
-    const rows = await db
-        .select({ productId: firmOffers.productId, offer: offerColumns })
-        .from(firmOffers)
-        .where(
-            and(
-                eq(firmOffers.userId, userId),
-                gte(firmOffers.expiresOn, getIndianDate(clock.now())),
-            ),
-        );
+    const rows = await getOffersQuery(db).execute({ userId, today: getIndianDate(clock.now()) });
     return new Map(rows.map(({ productId, offer }) => [productId, offer]));
 }

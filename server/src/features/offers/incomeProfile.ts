@@ -10,9 +10,10 @@ import {
     listOwnLoans,
     sumEmis,
 } from "@seedhi/core/rules/eligibility/existingEmis";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { runInTransaction } from "../../platform/database";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { getActiveUserForUpdate } from "../profile/users";
 import { findLatestSnapshot } from "../score/snapshots";
 import { incomeDeclarations } from "./tables";
@@ -28,14 +29,18 @@ export function decryptDeclaration(
     ) as IncomeDeclaration;
 }
 
+const getDeclarationQuery = definePreparedQuery("income_declaration", (db) =>
+    db
+        .select()
+        .from(incomeDeclarations)
+        .where(eq(incomeDeclarations.userId, sql.placeholder("userId"))),
+);
+
 export async function findDeclaration(
     context: Context,
     userId: string,
 ): Promise<IncomeDeclaration | undefined> {
-    const [row] = await context.db
-        .select()
-        .from(incomeDeclarations)
-        .where(eq(incomeDeclarations.userId, userId));
+    const [row] = await getDeclarationQuery(context.db).execute({ userId });
     return row && decryptDeclaration(context, row);
 }
 

@@ -15,13 +15,13 @@ interface Evaluation {
     eligibility: Eligibility;
 }
 
-/** Evaluates every card, and each loan for which the user holds a firm offer. */
+/** Evaluates each card with a lender's policy, and each product for which the user has a firm offer. */
 async function evaluateProducts(context: Context, userId: string) {
     const applicant = await getApplicant(context, userId);
     const firmOffers = await getFirmOffers(context, userId);
     const products = await listActiveProducts(
         context,
-        { categories: ["card"], productIds: [...firmOffers.keys()] },
+        { categories: ["card"], requiresLenderPolicy: true, productIds: [...firmOffers.keys()] },
         applicant.pincode,
     );
     const evaluations = products.map((product): Evaluation => {
@@ -92,8 +92,7 @@ export async function groupCardsByStanding(context: Context, userId: string) {
     const groups = new Map<string, Standing & { productIds: string[] }>();
     for (const { product, eligibility } of evaluations) {
         const { status, chance } = eligibility;
-        const hasBadge = status !== "indicative" && status !== "incomplete";
-        if (product.category !== "card" || !hasBadge) continue;
+        if (product.category !== "card" || status === "incomplete") continue;
 
         const key = `${status}:${chance}`;
         const group = groups.get(key) ?? { status, chance, productIds: [] };

@@ -1,8 +1,9 @@
 import { ApiError } from "@seedhi/core/api/errors";
 import type { InterfaceLanguage, Profile } from "@seedhi/core/api/profile";
-import { eq, type SQL } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { getOnlyRow } from "../../platform/database";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { users } from "./tables";
 
 type UserRow = typeof users.$inferSelect;
@@ -26,19 +27,22 @@ export function decodeUser({ cipher }: Context, row: UserRow): User {
     return { ...account, profile: { name, nameOnPan, dob, pan, pincode, lockedFields } };
 }
 
-async function findUser(context: Context, condition: SQL): Promise<User | undefined> {
-    const [row] = await context.db.select().from(users).where(condition);
+export async function findUserByPhone(context: Context, phone: string): Promise<User | undefined> {
+    const [row] = await context.db.select().from(users).where(eq(users.phone, phone));
     return row && decodeUser(context, row);
 }
 
-export function findUserByPhone(context: Context, phone: string): Promise<User | undefined> {
-    return findUser(context, eq(users.phone, phone));
-}
+const getUserQuery = definePreparedQuery("user_by_id", (db) =>
+    db
+        .select()
+        .from(users)
+        .where(eq(users.id, sql.placeholder("userId"))),
+);
 
 export async function getUser(context: Context, userId: string): Promise<User> {
-    const user = await findUser(context, eq(users.id, userId));
-    if (!user) throw new ApiError("not_found", { detail: `User ${userId} does not exist` });
-    return user;
+    const [row] = await getUserQuery(context.db).execute({ userId });
+    if (!row) throw new ApiError("not_found", { detail: `User ${userId} does not exist` });
+    return decodeUser(context, row);
 }
 
 /**

@@ -2,20 +2,25 @@ import { ApiError } from "@seedhi/core/api/errors";
 import type { RewardEntry } from "@seedhi/core/api/rewards";
 import type { Paise } from "@seedhi/core/rules/money";
 import { calculateRedeemablePoints } from "@seedhi/core/rules/rewards";
-import { and, desc, eq, ne } from "drizzle-orm";
+import { and, desc, eq, ne, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { buildPage, matchPage, PAGE_QUERY_LIMIT } from "../../platform/pagination";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { rewardEntries } from "./tables";
 
 type PointsTransfer = Pick<RewardEntry, "paymentId" | "billerName" | "points"> & { userId: string };
 
-export async function getRewardBalance({ db }: Context, userId: string): Promise<number> {
-    const [latest] = await db
+const getBalanceQuery = definePreparedQuery("reward_balance", (db) =>
+    db
         .select({ balanceAfter: rewardEntries.balanceAfter })
         .from(rewardEntries)
-        .where(eq(rewardEntries.userId, userId))
+        .where(eq(rewardEntries.userId, sql.placeholder("userId")))
         .orderBy(desc(rewardEntries.sequence))
-        .limit(1);
+        .limit(1),
+);
+
+export async function getRewardBalance({ db }: Context, userId: string): Promise<number> {
+    const [latest] = await getBalanceQuery(db).execute({ userId });
     return latest?.balanceAfter ?? 0;
 }
 

@@ -1,8 +1,10 @@
 import { deflateSync, inflateSync } from "node:zlib";
 import type { Bureau, CreditReport } from "@seedhi/core/api/creditReport";
 import { ApiError } from "@seedhi/core/api/errors";
-import { and, desc, eq, lt, type SQL } from "drizzle-orm";
+import { and, desc, eq, lt, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
+import type { Database } from "../../platform/database";
+import { definePreparedQuery } from "../../platform/preparedQuery";
 import { scoreSnapshots } from "./tables";
 
 type SnapshotRow = typeof scoreSnapshots.$inferSelect;
@@ -24,30 +26,34 @@ export function decodeSnapshot(
     return { ...row, report: JSON.parse(json) as CreditReport };
 }
 
-async function findNewestSnapshot(
-    context: Context,
-    userId: string,
-    ...conditions: SQL[]
-): Promise<Snapshot | undefined> {
-    const [row] = await context.db
+const matchesBureau = eq(scoreSnapshots.bureau, sql.placeholder("bureau"));
+
+function selectNewestRow(db: Database, ...conditions: SQL[]) {
+    return db
         .select()
         .from(scoreSnapshots)
-        .where(and(eq(scoreSnapshots.userId, userId), ...conditions))
+        .where(and(eq(scoreSnapshots.userId, sql.placeholder("userId")), ...conditions))
         .orderBy(desc(scoreSnapshots.fetchedAt))
         .limit(1);
-    return row && decodeSnapshot(context, row);
 }
 
+const getSnapshotQuery = definePreparedQuery("snapshot_by_id", (db) =>
+    selectNewestRow(db, eq(scoreSnapshots.id, sql.placeholder("snapshotId"))),
+);
+const getLatestQuery = definePreparedQuery("latest_snapshot", (db) =>
+    selectNewestRow(db, matchesBureau),
+);
+const getPreviousQuery = definePreparedQuery("previous_snapshot", (db) =>
+    selectNewestRow(db, matchesBureau, lt(scoreSnapshots.fetchedAt, sql.placeholder("fetchedAt"))),
+);
+
 async function listLatestRows({ db, partners }: Context, userId: string): Promise<SnapshotRow[]> {
-    const rows = await db
-        .selectDistinctOn([scoreSnapshots.bureau])
-        .from(scoreSnapshots)
-        .where(eq(scoreSnapshots.userId, userId))
-        .orderBy(scoreSnapshots.bureau, desc(scoreSnapshots.fetchedAt));
-    // The query puts CIBIL first, and the stable sort keeps it there unless it has no score.
-    return rows
-        .filter(({ bureau }) => partners.bureaus.has(bureau))
-        .sort((a, b) => Number(a.score === null) - Number(b.score === null));
+    const rows: SnapshotRow[] = [];
+    for (const bureau of partners.bureaus.keys()) {
+        rows.push(...(await getLatestQuery(db).execute({ userId, bureau })));
+    }
+    // CIBIL is listed first, and the stable sort keeps it there unless it has no score.
+    return rows.sort((a, b) => Number(a.score === null) - Number(b.score === null));
 }
 
 /** The latest snapshot of each configured bureau, the leading bureau first. */
@@ -62,8 +68,9 @@ export async function findLatestSnapshot(
     userId: string,
     bureau?: Bureau,
 ): Promise<Snapshot | undefined> {
-    if (bureau) return findNewestSnapshot(context, userId, eq(scoreSnapshots.bureau, bureau));
-    const [row] = await listLatestRows(context, userId);
+    const [row] = bureau
+        ? await getLatestQuery(context.db).execute({ userId, bureau })
+        : await listLatestRows(context, userId);
     return row && decodeSnapshot(context, row);
 }
 
@@ -73,20 +80,16 @@ export async function getSnapshot(
     userId: string,
     snapshotId: string,
 ): Promise<Snapshot> {
-    const snapshot = await findNewestSnapshot(context, userId, eq(scoreSnapshots.id, snapshotId));
-    if (!snapshot) throw new ApiError("not_found");
-    return snapshot;
+    const [row] = await getSnapshotQuery(context.db).execute({ userId, snapshotId });
+    if (!row) throw new ApiError("not_found");
+    return decodeSnapshot(context, row);
 }
 
 /** The snapshot of the same user and bureau that precedes the given one. */
-export function findPreviousSnapshot(
+export async function findPreviousSnapshot(
     context: Context,
     { userId, bureau, fetchedAt }: Snapshot,
 ): Promise<Snapshot | undefined> {
-    return findNewestSnapshot(
-        context,
-        userId,
-        eq(scoreSnapshots.bureau, bureau),
-        lt(scoreSnapshots.fetchedAt, fetchedAt),
-    );
+    const [row] = await getPreviousQuery(context.db).execute({ userId, bureau, fetchedAt });
+    return row && decodeSnapshot(context, row);
 }
