@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
 import { fetchLatestOtp } from "@seedhi/dev-server/standIns/sms/outbox";
-import { signInByOtp } from "@seedhi/dev-server/testing/apiClient";
+import { signInByOtp, type SignedInUser } from "@seedhi/dev-server/testing/apiClient";
 import type { TestLoginName } from "@seedhi/dev-server/testLogins";
 import { apiUrl, appUrl, standInUrl } from "./addresses";
 
@@ -43,19 +43,26 @@ export async function openTab(page: Page, name: string): Promise<void> {
     await page.getByRole("tab", { name }).click();
 }
 
+export async function openAppWithSession(
+    page: Page,
+    session: SignedInUser["session"],
+): Promise<void> {
+    const storedSession = JSON.stringify({
+        ...session,
+        cacheKey: randomBytes(32).toString("base64"),
+    });
+    await page.goto("/metadata.json");
+    await page.evaluate((value) => localStorage.setItem("secure:session", value), storedSession);
+    await page.goto("/");
+}
+
 /** Opens Home as a private copy of a test login. The returned `call` acts as the same user. */
 export async function openAppAs(page: Page, loginName: TestLoginName) {
     const response = await fetch(`${appUrl}/test-logins/${loginName}`, { method: "POST" });
     const { phone } = (await response.json()) as { phone: string };
     const user = await signInByOtp({ apiUrl, standInUrl }, phone);
 
-    const session = JSON.stringify({
-        ...user.session,
-        cacheKey: randomBytes(32).toString("base64"),
-    });
-    await page.goto("/metadata.json");
-    await page.evaluate((value) => localStorage.setItem("secure:session", value), session);
-    await page.goto("/");
+    await openAppWithSession(page, user.session);
     return user;
 }
 
