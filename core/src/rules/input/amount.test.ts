@@ -32,3 +32,7 @@ test.each([
 ])("%j is rejected with %s", (text, cause) => {
     expect(parseAmount(text)).toEqual({ ok: false, cause });
 });
+
+test("a footnote mark is not read as a digit", () => {
+    expect(parseAmount("₹500¹")).toEqual({ ok: false, cause: "amount_format" });
+});

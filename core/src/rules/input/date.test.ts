@@ -44,3 +44,7 @@ test.each([
 ])("on 2027-01-08, date of birth %s gives %s", (dateOfBirth, expected) => {
     expect(findDateOfBirthIssue(dateOfBirth, "2027-01-08")).toBe(expected);
 });
+
+test("an ordinal in the month position is not read as a month", () => {
+    expect(parseDate("03/5th/1990").ok).toBe(false);
+});

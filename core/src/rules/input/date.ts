@@ -15,7 +15,7 @@ const MONTH_NAMES =
 function splitDateParts(text: string): string[] {
     if (/^\d{8}$/.test(text)) return [text.slice(0, 2), text.slice(2, 4), text.slice(4)];
 
-    const parts = text.replace(/(\d)(st|nd|rd|th)\b/, "$1").split(/[ ,./-]+/);
+    const parts = text.split(/[ ,./-]+/);
     const [first = "", second = "", ...rest] = parts;
     if (/^\d{4}$/.test(first)) return parts.reverse();
     return /^[a-z]/.test(first) ? [second, first, ...rest] : parts;
@@ -32,7 +32,8 @@ export function parseDate(text: string): ParseResult<CalendarDate> {
     if (normalized === "") return rejectInput("required");
 
     const parts = splitDateParts(normalized);
-    const [day = "", monthText = "", year = ""] = parts;
+    const [dayText = "", monthText = "", year = ""] = parts;
+    const day = dayText.replace(/(st|nd|rd|th)$/, "");
     if (parts.length !== 3 || !/^\d{1,2}$/.test(day) || !/^\d+$/.test(year)) {
         return rejectInput("date_format");
     }

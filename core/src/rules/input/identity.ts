@@ -26,9 +26,11 @@ export function parseOtp(text: string): ParseResult<string> {
 }
 
 export function parsePan(text: string): ParseResult<string> {
-    const pan = removeSeparators(text).toUpperCase();
+    const pan = removeSeparators(text);
     if (pan === "") return rejectInput("required");
-    return /^[A-Z]{5}\d{4}[A-Z]$/.test(pan) ? acceptInput(pan) : rejectInput("pan_format");
+    return /^[A-Z]{5}\d{4}[A-Z]$/i.test(pan)
+        ? acceptInput(pan.toUpperCase())
+        : rejectInput("pan_format");
 }
 
 export function parsePincode(text: string): ParseResult<string> {
