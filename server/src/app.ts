@@ -12,7 +12,7 @@ import {
 import type { Context } from "./context";
 import { createUserAuthenticators } from "./features/auth/authenticate";
 import { authenticateStaff, STAFF_COOKIE_NAME } from "./features/staff/authenticate";
-import { sendProblem } from "./platform/errorHandler";
+import { sendClientErrorProblem, sendProblem } from "./platform/errorHandler";
 import { registerHealthRoutes } from "./platform/health";
 import { requestDuration } from "./platform/metrics";
 import { createRouter } from "./platform/router";
@@ -77,6 +77,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         requestTimeout: REQUEST_TIMEOUT_MS,
         trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
         frameworkErrors: sendProblem,
+        clientErrorHandler: sendClientErrorProblem,
     });
     server.setValidatorCompiler(validatorCompiler);
     server.setSerializerCompiler(serializerCompiler);
@@ -103,7 +104,10 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     await server.register(rateLimit, {
         max: config.REQUESTS_PER_MINUTE_PER_IP,
         timeWindow: 60_000,
+        global: false,
     });
+    // The plugin's `global` option covers registered routes only, and this hook covers every path.
+    server.addHook("onRequest", server.rateLimit());
     await registerOpenApi(server);
 
     const router = createRouter(server, {

@@ -61,7 +61,8 @@ export const moneySchema = z.codec(z.string().regex(/^-?\d+(\.\d{1,2})?$/), z.in
     encode: formatDecimalRupees,
 });
 
-export const calendarDateSchema = z.iso.date();
+// ISO 8601 has a year 0, which PostgreSQL rejects.
+export const calendarDateSchema = z.iso.date().refine((date) => !date.startsWith("0000"));
 export const instantSchema = z.iso.datetime();
 export const idParamsSchema = z.object({ id: z.uuid() });
 export const emptyResponseSchema = z.object({});

@@ -17,7 +17,7 @@ export function matchPage(
 ): SQL {
     const matchesUser = sql`${table.userId} = ${userId}`;
     if (cursor === undefined) return matchesUser;
-    return sql`${matchesUser} and ${table.sequence} < (select sequence from ${table} where id = ${cursor})`;
+    return sql`${matchesUser} and ${table.sequence} < (select sequence from ${table} where id = ${cursor} and ${matchesUser})`;
 }
 
 export function buildPage<Item extends { id: string }>(rows: Item[]) {

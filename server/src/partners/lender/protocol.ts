@@ -14,6 +14,9 @@ import * as z from "zod";
 
 const referenceField = defineTextField(100);
 
+// ISO 8601 also allows instants that PostgreSQL rejects, such as those in the year 0.
+const timestampField = z.iso.datetime({ offset: true }).regex(/^[12]/);
+
 export const submissionSchema = z.object({
     applicationId: z.uuid(),
     productId: z.string(),
@@ -65,7 +68,7 @@ export const submissionReplySchema = z.object({ reference: referenceField });
 export const withdrawalReplySchema = z.object({ reference: referenceField.nullable() });
 
 function defineEventSchema<Type extends string, Data extends z.ZodType>(type: Type, data: Data) {
-    return z.object({ type: z.literal(type), timestamp: z.iso.datetime({ offset: true }), data });
+    return z.object({ type: z.literal(type), timestamp: timestampField, data });
 }
 
 const statusReportBase = z.object({ applicationId: z.uuid(), reference: referenceField });
