@@ -19,3 +19,10 @@ export const staffLogins = {
 export function generateAuthenticatorCode({ totpSecret }: StaffLogin, now: Date): string {
     return new TOTP({ secret: totpSecret }).generate({ timestamp: now.getTime() });
 }
+
+/** Reads the credentials from the output of `add-staff`. */
+export function parseStaffCredentials(output: string) {
+    const [, password = "", totpSecret = ""] =
+        /Password: (\S+)\nAuthenticator key: (\S+)/.exec(output) ?? [];
+    return { password, totpSecret };
+}

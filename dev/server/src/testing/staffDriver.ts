@@ -3,7 +3,7 @@ import { signInStaffEndpoint } from "@seedhi/core/api/staff";
 import { decodeResponse, encodeRequest } from "@seedhi/core/api/wire";
 import { STAFF_COOKIE_NAME } from "@seedhi/server/features/staff/authenticate";
 import type { StaffLogin } from "@seedhi/server/features/staff/members";
-import { generateAuthenticatorCode } from "../staffLogins";
+import { generateAuthenticatorCode, parseStaffCredentials } from "../staffLogins";
 import { createApiClient } from "./apiClient";
 import type { TestServer } from "./testServer";
 
@@ -13,9 +13,7 @@ export async function addStaffLogin(
     { email = `${randomUUID()}@seedhi.example`, name = "Asha Menon" } = {},
 ): Promise<StaffLogin> {
     const output = await server.runAdminCommand("add-staff", email, name);
-    const [, password = "", totpSecret = ""] =
-        /Password: (\S+)\nAuthenticator key: (\S+)/.exec(output) ?? [];
-    return { email, name, password, totpSecret };
+    return { email, name, ...parseStaffCredentials(output) };
 }
 
 export async function signInAsStaff(server: TestServer, login: StaffLogin) {

@@ -3,7 +3,7 @@ import type { FastifyInstance } from "fastify";
 import { Webhook } from "standardwebhooks";
 import { deriveWebhookSecret } from "../../seed/lenders";
 import type { StandInEnvironment } from "../standIn";
-import { openLenderRecords, type LenderRecord } from "./records";
+import { openLenderRecords, openLenderSecrets, type LenderRecord } from "./records";
 
 const APPLICATION_PATH = "/lenders/:lenderId/applications/:applicationId";
 
@@ -15,6 +15,7 @@ export function registerLenderEndpoints(
     environment: StandInEnvironment,
 ): void {
     const records = openLenderRecords(environment);
+    const secrets = openLenderSecrets(environment);
 
     function upsertRecord({ lenderId, applicationId }: RecordKey): LenderRecord {
         const record = records.get(applicationId) ?? {
@@ -32,7 +33,8 @@ export function registerLenderEndpoints(
 
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body, done) => {
-        const webhook = new Webhook(deriveWebhookSecret((request.params as RecordKey).lenderId));
+        const { lenderId } = request.params as RecordKey;
+        const webhook = new Webhook(secrets.get(lenderId) ?? deriveWebhookSecret(lenderId));
         try {
             done(null, webhook.verify(body, request.headers as Record<string, string>));
         } catch (error) {

@@ -17,3 +17,8 @@ export interface LenderRecord {
 export function openLenderRecords({ openStore }: StandInEnvironment): Map<string, LenderRecord> {
     return openStore<LenderRecord>("lender-applications");
 }
+
+/** Secrets that `add-partner` printed, by lender id. They verify incoming applications only. */
+export function openLenderSecrets({ openStore }: StandInEnvironment): Map<string, string> {
+    return openStore<string>("lender-secrets");
+}

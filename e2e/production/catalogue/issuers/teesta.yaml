@@ -1,0 +1,2 @@
+id: teesta
+name: Teesta Bank
