@@ -84,10 +84,10 @@ function mutateMembers(original: unknown, path: string): Mutation<unknown>[] {
     ];
 }
 
-function mutateHeaders({ headers = {}, access }: RouteRequest): Mutation<object>[] {
+function mutateHeaders({ method, headers = {}, access }: RouteRequest): Mutation<object>[] {
     const names = [...Object.keys(headers), ...(access === "signature" ? SIGNATURE_HEADERS : [])];
     const groups = names.map((name) => [name]);
-    if (access === "public") groups.push(NEGOTIATION_HEADERS);
+    if (method === "GET" && access === "public") groups.push(NEGOTIATION_HEADERS);
     return groups.flatMap((group) =>
         HEADER_VALUES.map((text) => {
             // The `Bearer ` or `cookie_name=` prefix stays, so that the value reaches the lookup.
