@@ -1,25 +1,14 @@
-import type { Application, ApplicationStatus } from "@seedhi/core/api/applications";
+import type { Application } from "@seedhi/core/api/applications";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
-import Badge from "../../components/Badge";
 import Card from "../../components/Card";
 import Icon from "../../components/Icon";
-import type { Tone } from "../../theme/colors";
 import { useAppNavigation } from "../../utils/useAppNavigation";
 import { useDateFormat } from "../../utils/useDateFormat";
+import ApplicationStatusBadge from "./ApplicationStatusBadge";
 import ProductHeading from "./ProductHeading";
-
-const STATUS_TONES: Record<ApplicationStatus, Tone> = {
-    draft: "muted",
-    submitted: "brand",
-    under_review: "warning",
-    approved: "positive",
-    disbursed: "positive",
-    rejected: "negative",
-    withdrawn: "muted",
-};
 
 interface ApplicationRowProps {
     application: Application;
@@ -44,7 +33,7 @@ export default function ApplicationRow({ application }: ApplicationRowProps) {
                 trailing={<Icon icon={ChevronRight} tone="muted" />}
             />
             <View className="flex-row flex-wrap items-center justify-between gap-2">
-                <Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
+                <ApplicationStatusBadge status={status} />
                 <AppText variant="meta" tone="muted">
                     {loanSize
                         ? t("loanSize", { amount: loanSize.amount, count: loanSize.tenureMonths })

@@ -129,6 +129,21 @@ describe("Apply", () => {
 });
 
 describe("tracking", () => {
+    test("the detail of a card that was applied for opens its tracker", async () => {
+        await submitCard();
+        await openScreen("CardDetail", { cardId: CARD.productId });
+        await pressControl("Track my application");
+        expect(await findStatus("Submitted")).toBeVisible();
+    });
+
+    test("an offer that was applied for shows the application's status", async () => {
+        await submitCard();
+        await openScreen("Offers");
+        expect(await screen.findByRole("button", { name: /Nilgiri Cashback/ })).toHaveTextContent(
+            /net a yearSubmitted$/,
+        );
+    });
+
     test("Applications lists a submission", async () => {
         await submitCard();
         await openScreen("Applications");

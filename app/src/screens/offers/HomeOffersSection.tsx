@@ -2,10 +2,10 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 import ListRow from "../../components/ListRow";
 import Section from "../../components/Section";
-import { useApplications } from "../../queries/applications";
 import { useRankedCards } from "../../queries/cards";
 import { useOffers } from "../../queries/offers";
 import { useAppNavigation } from "../../utils/useAppNavigation";
+import { useSubmittedApplications } from "../applications/useSubmittedApplications";
 import MissingInputRow from "./MissingInputRow";
 import OfferRow from "./OfferRow";
 import { rankOffers, type RankedOffer } from "./rankOffers";
@@ -17,16 +17,13 @@ export default function HomeOffersSection() {
     const navigation = useAppNavigation();
     const overview = useOffers().data;
     const rankedCards = useRankedCards().data;
-    const applications = useApplications().data?.applications ?? [];
+    const applications = useSubmittedApplications();
     if (!overview || !rankedCards) return null;
 
     const { missingInput } = overview;
-    const appliedProductIds = applications
-        .filter(({ status }) => status !== "draft" && status !== "withdrawn")
-        .map(({ productId }) => productId);
 
     function isFeatured({ productId, firmOffer, card }: RankedOffer): boolean {
-        if (appliedProductIds.includes(productId)) return false;
+        if (applications.has(productId)) return false;
         // While an input is missing only secured cards pre-qualify, and they are rarely the best.
         return firmOffer !== null || (!missingInput && !card?.audience);
     }

@@ -6,6 +6,8 @@ import Badge from "../../components/Badge";
 import Card from "../../components/Card";
 import IconTile from "../../components/IconTile";
 import { useAppNavigation } from "../../utils/useAppNavigation";
+import ApplicationStatusBadge from "../applications/ApplicationStatusBadge";
+import { useSubmittedApplications } from "../applications/useSubmittedApplications";
 import CardRow from "../cards/CardRow";
 import type { RankedOffer } from "./rankOffers";
 import StandingBadge from "./StandingBadge";
@@ -18,7 +20,10 @@ export default function OfferRow({ offer }: OfferRowProps) {
     const { t } = useTranslation("offers");
     const navigation = useAppNavigation();
     const { card, firmOffer, productId } = offer;
-    const badges = (
+    const application = useSubmittedApplications().get(productId);
+    const badges = application ? (
+        <ApplicationStatusBadge status={application.status} />
+    ) : (
         <>
             <StandingBadge standing={offer} />
             {firmOffer && (

@@ -9,6 +9,7 @@ import { useRankedCards } from "../../queries/cards";
 import { useCardStandings, useIncomeOverview } from "../../queries/offers";
 import { useIsSignedIn } from "../../queries/session";
 import { useAppNavigation } from "../../utils/useAppNavigation";
+import { useSubmittedApplications } from "../applications/useSubmittedApplications";
 import { useRunWhenSignedIn } from "../shared/useRunWhenSignedIn";
 import MissingInputRow from "./MissingInputRow";
 import OfferPreview from "./OfferPreview";
@@ -21,6 +22,7 @@ export default function OffersEntry() {
     const runWhenSignedIn = useRunWhenSignedIn();
     const standings = useCardStandings();
     const rankedCards = useRankedCards().data ?? [];
+    const applications = useSubmittedApplications();
     const incomeOverview = useIncomeOverview().data;
 
     if (incomeOverview?.profile === null) return <MissingInputRow missingInput="income" />;
@@ -32,7 +34,10 @@ export default function OffersEntry() {
     // The preview has no space for a deposit or an audience restriction.
     const previewCards = rankedCards.filter(
         ({ id, types, audience }) =>
-            qualifiedIds.includes(id) && audience === null && !types.includes("secured"),
+            qualifiedIds.includes(id) &&
+            !applications.has(id) &&
+            audience === null &&
+            !types.includes("secured"),
     );
 
     return (

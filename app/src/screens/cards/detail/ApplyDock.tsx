@@ -6,6 +6,7 @@ import Button from "../../../components/Button";
 import ErrorNotice from "../../../components/ErrorNotice";
 import { useOpenIssuerPage } from "../../../queries/cards";
 import { useAppNavigation } from "../../../utils/useAppNavigation";
+import { useSubmittedApplications } from "../../applications/useSubmittedApplications";
 import { useRunWhenSignedIn } from "../../shared/useRunWhenSignedIn";
 
 interface ApplyDockProps {
@@ -18,7 +19,18 @@ export default function ApplyDock({ card }: ApplyDockProps) {
     const runWhenSignedIn = useRunWhenSignedIn();
     const openIssuerPage = useOpenIssuerPage();
     const { id, isPartner, issuerName, issuerPageUrl } = card;
+    const application = useSubmittedApplications().get(id);
 
+    if (application && application.status !== "rejected") {
+        return (
+            <Button
+                label={t("detail.track")}
+                onPress={() =>
+                    navigation.navigate("ApplicationDetail", { applicationId: application.id })
+                }
+            />
+        );
+    }
     if (isPartner) {
         return (
             <Button
