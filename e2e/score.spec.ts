@@ -91,6 +91,25 @@ test("the bureau's own OTP releases the score", async ({ page }) => {
     await expect(findText(page, "Next refresh")).toBeVisible();
 });
 
+test("correct answers to the bureau's questions release the score", async ({ page }) => {
+    await openAppAs(page, "questions");
+    await findButton(page, "Confirm it’s me").click();
+    await page.getByRole("radio", { name: "Tapti Finance" }).click();
+    await findField(page, /last four digits/).fill("4417");
+    await checkScreen(page, "verification-questions");
+    await findButton(page, "Send to CIBIL").click();
+    await expect(findButton(page, /^Your credit score CIBIL \d{3}/)).toBeVisible();
+});
+
+test("the mobile number on the bureau's file leads to the bureau's OTP", async ({ page }) => {
+    await openAppAs(page, "alternateMobile");
+    await findButton(page, "Confirm it’s me").click();
+    await findField(page, "Other mobile number").fill("90000 00099");
+    await checkScreen(page, "verification-alternate-mobile");
+    await findButton(page, "Send to CIBIL").click();
+    await expect(findField(page, "6-digit code")).toBeVisible();
+});
+
 test("a bureau that needs gender and address gets what the user types", async ({ page }) => {
     await openAppAs(page, "demographics");
     await openTab(page, "Score");
