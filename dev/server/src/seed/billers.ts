@@ -10,6 +10,8 @@ import type { SeedStep } from "./seedStep";
 
 // Every name is invented.
 const NATIONAL = ["Tarang", "Megh", "Setu", "Vaayu"].map((brand) => ({ brand, region: null }));
+/** The issuers of the cards in the test logins' credit reports. */
+const CARD_ISSUERS = ["Nilgiri", "Konark"].map((brand) => ({ brand, region: null }));
 const REGIONAL = [
     { brand: "Kaveri", region: "Karnataka" },
     { brand: "Sahyadri", region: "Maharashtra" },
@@ -68,7 +70,7 @@ const BILLERS: Record<BillCategory, ReturnType<typeof defineBillers>> = {
     mobile_prepaid: defineBillers(NATIONAL, "Prepaid", "plan", mobileNumber),
     electricity: defineBillers(REGIONAL, "Power", "exact", consumerNumber),
     credit_card: defineBillers(
-        NATIONAL,
+        [...NATIONAL, ...CARD_ISSUERS],
         "Bank Card",
         "any",
         createDigitsField("Last digits of the card", 4),
