@@ -8,7 +8,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import Search from "lucide-react-native/icons/search";
+import ScanSearch from "lucide-react-native/icons/scan-search";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,7 @@ import { describeAlert } from "./describeAlert";
 const KIND_ICONS: Record<AlertContent["kind"], { icon: LucideIcon; tone: Tone }> = {
     new_score: { icon: Gauge, tone: "brand" },
     new_account: { icon: FilePlus, tone: "warning" },
-    new_enquiry: { icon: Search, tone: "warning" },
+    new_enquiry: { icon: ScanSearch, tone: "warning" },
     late_payment: { icon: CalendarX, tone: "negative" },
     consent_expiring: { icon: ShieldCheck, tone: "warning" },
     dispute_overdue: { icon: Hourglass, tone: "negative" },

@@ -1,5 +1,5 @@
 import { getDisputeTarget, isDisputeOpen } from "@seedhi/core/rules/disputes/claims";
-import Search from "lucide-react-native/icons/search";
+import ScanSearch from "lucide-react-native/icons/scan-search";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WalletCards from "lucide-react-native/icons/wallet-cards";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ import FindingCard from "./FindingCard";
 
 const ENTRY_SECTIONS = [
     { section: "accounts", icon: WalletCards },
-    { section: "enquiries", icon: Search },
+    { section: "enquiries", icon: ScanSearch },
 ] as const;
 
 export default function DisputesScreen({ navigation }: ScreenProps<"Disputes">) {

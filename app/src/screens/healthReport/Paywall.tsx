@@ -4,7 +4,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Columns2 from "lucide-react-native/icons/columns-2";
 import FileText from "lucide-react-native/icons/file-text";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
-import Search from "lucide-react-native/icons/search";
+import ScanSearch from "lucide-react-native/icons/scan-search";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText";
@@ -17,7 +17,7 @@ import RestoreButton from "./RestoreButton";
 
 const BENEFITS = [
     { name: "accounts", icon: CalendarCheck },
-    { name: "enquiries", icon: Search },
+    { name: "enquiries", icon: ScanSearch },
     { name: "bureaus", icon: Columns2 },
     { name: "tips", icon: Lightbulb },
     { name: "pdf", icon: FileText },
