@@ -39,7 +39,10 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
             reportedSqlStates.add(sqlState);
             report.addViolation(`${name} logged ${line}`);
         });
-        await waitForHttpServer(`http://127.0.0.1:${port}`);
+        const earlyExit = once(startedChild, "exit").then(() => {
+            throw new Error(`${name} exited during its start`);
+        });
+        await Promise.race([waitForHttpServer(`http://127.0.0.1:${port}`), earlyExit]);
     }
 
     /** Resolves to the exit code, or null if the signal was not handled or nothing was running. */
