@@ -1,7 +1,7 @@
 import type { FastifyInstance, RouteShorthandOptions } from "fastify";
 
 /** A bill posting or an investment order as its partner stores it. */
-interface Fulfilment {
+export interface Fulfilment {
     status: string;
     request?: unknown;
 }
