@@ -29,19 +29,22 @@ export async function waitForRecovery(
     { databaseUrl, report }: Environment,
     faultsEndedAt: Date,
 ): Promise<void> {
-    const getElapsedMs = () => Date.now() - faultsEndedAt.getTime();
+    const deadline = Date.now() + RECOVERY_TIMEOUT_MS;
     const listUnfinishedWork = () =>
         runQuery<{ kind: string; rowCount: number }>(databaseUrl, UNFINISHED_WORK_QUERY, [
             faultsEndedAt,
         ]);
 
     let unfinishedWork = await listUnfinishedWork();
-    while (unfinishedWork.length > 0 && getElapsedMs() < RECOVERY_TIMEOUT_MS) {
+    while (unfinishedWork.length > 0 && Date.now() < deadline) {
         await sleep(POLL_INTERVAL_MS);
         unfinishedWork = await listUnfinishedWork();
     }
 
-    report.addToFigure("Results: seconds to recover", getElapsedMs() / 1000);
+    report.addToFigure(
+        "Results: seconds to recover",
+        (Date.now() - faultsEndedAt.getTime()) / 1000,
+    );
     for (const { kind, rowCount } of unfinishedWork)
         report.addViolation(`Stuck ${kind}: ${rowCount}`);
 }
