@@ -1,13 +1,16 @@
 import type { TopRate } from "@seedhi/core/api/cards";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import type { RankedCard } from "../../queries/cards";
 import { getChangeTone } from "../../theme/colors";
 import CardArt from "./CardArt";
 import { formatWorth } from "./formatWorth";
+
+// In unscaled points. Below it, the art would leave the name one word a line.
+const MIN_WIDTH_FOR_ART = 300;
 
 export interface CardRowContentProps {
     card: RankedCard;
@@ -21,6 +24,7 @@ export default function CardRowContent({
     showsFirstYear = false,
 }: CardRowContentProps) {
     const { t } = useTranslation("cards");
+    const { width, fontScale } = useWindowDimensions();
     const { audience, redemptionBrand, minDeposit, annualFeeWithGst, topRate } = card;
     const worth = showsFirstYear ? card.netFirstYear : card.netYearly;
     const hasBadges =
@@ -42,7 +46,7 @@ export default function CardRowContent({
     return (
         <View className="gap-3">
             <View className="flex-row items-center gap-3">
-                <CardArt card={card} width={60} />
+                {width / fontScale >= MIN_WIDTH_FOR_ART && <CardArt card={card} width={60} />}
                 <View className="flex-1">
                     <AppText weight="semibold">{card.name}</AppText>
                     {topRate && (

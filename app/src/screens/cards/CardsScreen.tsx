@@ -7,7 +7,6 @@ import Chip from "../../components/Chip";
 import ChipRow from "../../components/ChipRow";
 import IconButton from "../../components/IconButton";
 import PageFrame from "../../components/PageFrame";
-import SearchField from "../../components/SearchField";
 import Section from "../../components/Section";
 import TabHeader from "../../components/TabHeader";
 import type { ScreenProps } from "../../navigation/types";
@@ -15,19 +14,20 @@ import { useRankedCards } from "../../queries/cards";
 import { useCardStandings } from "../../queries/offers";
 import ApplicationsEntry from "../applications/ApplicationsEntry";
 import OffersEntry from "../offers/OffersEntry";
-import StandingBadge from "../offers/StandingBadge";
 import HeaderActions from "../shared/HeaderActions";
 import { countFilters, DEFAULT_FILTERS, filterCards } from "./catalogue/cardFilters";
 import CardList from "./catalogue/CardList";
+import CatalogueRow from "./catalogue/CatalogueRow";
+import CatalogueSearchField from "./catalogue/CatalogueSearchField";
 import FilterSheet from "./catalogue/FilterSheet";
 import SpendingBanner from "./catalogue/SpendingBanner";
 import TypeChips from "./catalogue/TypeChips";
 import { useCardSearch } from "./catalogue/useCardSearch";
-import CardRow from "./CardRow";
 
 export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
     const { t } = useTranslation("cards");
     const [searchText, setSearchText] = useState("");
+    const [clearCount, setClearCount] = useState(0);
     const [filters, setFilters] = useState(DEFAULT_FILTERS);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const query = useRankedCards();
@@ -45,11 +45,13 @@ export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
 
     function clearSearchAndFilters(): void {
         setSearchText("");
+        setClearCount(clearCount + 1);
         setFilters(DEFAULT_FILTERS);
     }
 
     const { isPreQualifiedOnly, order } = filters;
     const cards = filterCards(useCardSearch(query.data, searchText), filters, isPreQualified);
+    const showsAllCards = searchText === "" && countFilters(filters) === 0 && !isPreQualifiedOnly;
     const header = (
         <View className="gap-4 pb-3">
             <TabHeader
@@ -60,11 +62,7 @@ export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
                 <View className="gap-2">
                     <View className="flex-row items-center gap-2">
                         <View className="flex-1">
-                            <SearchField
-                                label={t("list.search")}
-                                value={searchText}
-                                onChangeText={setSearchText}
-                            />
+                            <CatalogueSearchField key={clearCount} onSearch={setSearchText} />
                         </View>
                         <IconButton
                             icon={SlidersHorizontal}
@@ -92,13 +90,13 @@ export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
                     </ChipRow>
                 </View>
             </TabHeader>
-            {searchText === "" && (
+            {showsAllCards && (
                 <>
-                    <SpendingBanner />
                     <OffersEntry />
                     <ApplicationsEntry />
                 </>
             )}
+            {searchText === "" && <SpendingBanner />}
             {cards.length > 0 && (
                 <View>
                     <Section
@@ -124,14 +122,10 @@ export default function CardsScreen({ navigation }: ScreenProps<"Cards">) {
                 header={header}
                 onClear={clearSearchAndFilters}
                 renderCard={(card) => (
-                    <CardRow
+                    <CatalogueRow
                         card={card}
                         showsFirstYear={order === "firstYear"}
-                        badge={
-                            standings.has(card.id) && (
-                                <StandingBadge standing={standings.get(card.id)} />
-                            )
-                        }
+                        standing={standings.get(card.id)}
                     />
                 )}
             />
