@@ -1,7 +1,13 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withUniwindConfig } = require("uniwind/metro");
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+// Each module runs at its first use instead of at startup.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withUniwindConfig(config, {
     cssEntryFile: "./global.css",
     dtsFile: "./uniwind-types.d.ts",
 });

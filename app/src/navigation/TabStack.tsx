@@ -12,8 +12,12 @@ interface TabStackProps {
 export default function TabStack({ initialRouteName }: TabStackProps) {
     return (
         <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-            {Object.entries(featureScreens).map(([name, component]) => (
-                <Stack.Screen key={name} name={name} component={component as ComponentType} />
+            {Object.entries(featureScreens).map(([name, getComponent]) => (
+                <Stack.Screen
+                    key={name}
+                    name={name}
+                    getComponent={getComponent as () => ComponentType}
+                />
             ))}
         </Stack.Navigator>
     );

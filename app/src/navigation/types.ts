@@ -22,6 +22,7 @@ export type AppRoutes = FeatureRoutes & AuthRoutes & TabRoutes & RootRoutes;
 
 export type ScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
 
+/** With Metro's `inlineRequires`, a screen's module loads when its getter is first called. */
 export type ScreenMap<Routes> = {
-    [Name in keyof Routes & keyof AppRoutes]: ComponentType<ScreenProps<Name>>;
+    [Name in keyof Routes & keyof AppRoutes]: () => ComponentType<ScreenProps<Name>>;
 };

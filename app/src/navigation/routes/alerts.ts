@@ -5,6 +5,6 @@ import type { ScreenMap } from "../types";
 export type AlertsRoutes = { Alerts: undefined; NotificationSettings: undefined };
 
 export const alertsScreens: ScreenMap<AlertsRoutes> = {
-    Alerts: AlertsScreen,
-    NotificationSettings: NotificationSettingsScreen,
+    Alerts: () => AlertsScreen,
+    NotificationSettings: () => NotificationSettingsScreen,
 };

@@ -11,7 +11,7 @@ export type ApplicationsRoutes = {
 };
 
 export const applicationsScreens: ScreenMap<ApplicationsRoutes> = {
-    Apply: ApplyScreen,
-    Applications: ApplicationsScreen,
-    ApplicationDetail: ApplicationDetailScreen,
+    Apply: () => ApplyScreen,
+    Applications: () => ApplicationsScreen,
+    ApplicationDetail: () => ApplicationDetailScreen,
 };

@@ -3,4 +3,6 @@ import type { ScreenMap } from "../types";
 
 export type AssistanceRoutes = { Assistance: { applicationId: string } };
 
-export const assistanceScreens: ScreenMap<AssistanceRoutes> = { Assistance: AssistanceScreen };
+export const assistanceScreens: ScreenMap<AssistanceRoutes> = {
+    Assistance: () => AssistanceScreen,
+};

@@ -15,9 +15,9 @@ export type BillsRoutes = {
 };
 
 export const billsScreens: ScreenMap<BillsRoutes> = {
-    BillPay: BillPayScreen,
-    Billers: BillersScreen,
-    Bill: BillScreen,
-    Receipt: ReceiptScreen,
-    PaymentHistory: PaymentHistoryScreen,
+    BillPay: () => BillPayScreen,
+    Billers: () => BillersScreen,
+    Bill: () => BillScreen,
+    Receipt: () => ReceiptScreen,
+    PaymentHistory: () => PaymentHistoryScreen,
 };

@@ -14,9 +14,9 @@ export type CardsRoutes = {
 };
 
 export const cardsScreens: ScreenMap<CardsRoutes> = {
-    Cards: CardsScreen,
-    CardDetail: CardDetailScreen,
-    Spending: SpendingScreen,
-    ChooseCards: ChooseCardsScreen,
-    CompareCards: CompareCardsScreen,
+    Cards: () => CardsScreen,
+    CardDetail: () => CardDetailScreen,
+    Spending: () => SpendingScreen,
+    ChooseCards: () => ChooseCardsScreen,
+    CompareCards: () => CompareCardsScreen,
 };

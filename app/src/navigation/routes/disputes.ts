@@ -11,7 +11,7 @@ export type DisputesRoutes = {
 };
 
 export const disputesScreens: ScreenMap<DisputesRoutes> = {
-    Disputes: DisputesScreen,
-    Dispute: DisputeScreen,
-    ReportEntries: ReportEntriesScreen,
+    Disputes: () => DisputesScreen,
+    Dispute: () => DisputeScreen,
+    ReportEntries: () => ReportEntriesScreen,
 };

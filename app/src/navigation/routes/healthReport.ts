@@ -11,7 +11,7 @@ export type HealthReportRoutes = {
 };
 
 export const healthReportScreens: ScreenMap<HealthReportRoutes> = {
-    HealthReport: HealthReportScreen,
-    ReportAccount: ReportAccountScreen,
-    Subscription: SubscriptionScreen,
+    HealthReport: () => HealthReportScreen,
+    ReportAccount: () => ReportAccountScreen,
+    Subscription: () => SubscriptionScreen,
 };

@@ -3,4 +3,4 @@ import type { ScreenMap } from "../types";
 
 export type HomeRoutes = { Home: undefined };
 
-export const homeScreens: ScreenMap<HomeRoutes> = { Home: HomeScreen };
+export const homeScreens: ScreenMap<HomeRoutes> = { Home: () => HomeScreen };

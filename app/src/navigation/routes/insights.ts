@@ -17,9 +17,9 @@ export type InsightsRoutes = {
 };
 
 export const insightsScreens: ScreenMap<InsightsRoutes> = {
-    Changes: ChangesScreen,
-    Insights: InsightsScreen,
-    Simulator: SimulatorScreen,
-    Plan: PlanScreen,
-    PlanBudget: PlanBudgetScreen,
+    Changes: () => ChangesScreen,
+    Insights: () => InsightsScreen,
+    Simulator: () => SimulatorScreen,
+    Plan: () => PlanScreen,
+    PlanBudget: () => PlanBudgetScreen,
 };

@@ -13,8 +13,8 @@ export type InvestRoutes = {
 };
 
 export const investScreens: ScreenMap<InvestRoutes> = {
-    Invest: InvestScreen,
-    Instrument: InstrumentScreen,
-    Order: OrderScreen,
-    Holdings: HoldingsScreen,
+    Invest: () => InvestScreen,
+    Instrument: () => InstrumentScreen,
+    Order: () => OrderScreen,
+    Holdings: () => HoldingsScreen,
 };

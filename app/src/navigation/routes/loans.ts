@@ -16,8 +16,8 @@ export type LoansRoutes = {
 };
 
 export const loansScreens: ScreenMap<LoansRoutes> = {
-    Loans: LoansScreen,
-    LoanRequest: LoanRequestScreen,
-    LoanMatches: LoanMatchesScreen,
-    LoanOffer: LoanOfferScreen,
+    Loans: () => LoansScreen,
+    LoanRequest: () => LoanRequestScreen,
+    LoanMatches: () => LoanMatchesScreen,
+    LoanOffer: () => LoanOfferScreen,
 };

@@ -5,6 +5,6 @@ import type { ScreenMap } from "../types";
 export type OffersRoutes = { Offers: undefined; Eligibility: undefined };
 
 export const offersScreens: ScreenMap<OffersRoutes> = {
-    Offers: OffersScreen,
-    Eligibility: EligibilityScreen,
+    Offers: () => OffersScreen,
+    Eligibility: () => EligibilityScreen,
 };

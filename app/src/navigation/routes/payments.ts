@@ -5,6 +5,6 @@ import type { ScreenMap } from "../types";
 export type PaymentsRoutes = { Money: undefined; Rewards: undefined };
 
 export const paymentsScreens: ScreenMap<PaymentsRoutes> = {
-    Money: MoneyScreen,
-    Rewards: RewardsScreen,
+    Money: () => MoneyScreen,
+    Rewards: () => RewardsScreen,
 };

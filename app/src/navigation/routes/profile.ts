@@ -18,11 +18,11 @@ export type ProfileRoutes = {
 };
 
 export const profileScreens: ScreenMap<ProfileRoutes> = {
-    Profile: ProfileScreen,
-    EditProfile: EditProfileScreen,
-    Consents: ConsentsScreen,
-    Disclosures: DisclosuresScreen,
-    Devices: DevicesScreen,
-    Legal: LegalScreen,
-    DeleteAccount: DeleteAccountScreen,
+    Profile: () => ProfileScreen,
+    EditProfile: () => EditProfileScreen,
+    Consents: () => ConsentsScreen,
+    Disclosures: () => DisclosuresScreen,
+    Devices: () => DevicesScreen,
+    Legal: () => LegalScreen,
+    DeleteAccount: () => DeleteAccountScreen,
 };

@@ -11,7 +11,7 @@ export type ScoreRoutes = {
 };
 
 export const scoreScreens: ScreenMap<ScoreRoutes> = {
-    Score: ScoreScreen,
-    Factor: FactorScreen,
-    Verification: VerificationScreen,
+    Score: () => ScoreScreen,
+    Factor: () => FactorScreen,
+    Verification: () => VerificationScreen,
 };
