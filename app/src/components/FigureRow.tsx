@@ -14,7 +14,7 @@ export default function FigureRow({ figures }: FigureRowProps) {
                 <View
                     key={label}
                     accessible
-                    className={`flex-1 gap-0.5 px-1 ${index > 0 ? "border-l border-line" : ""}`}
+                    className={`flex-1 justify-between gap-0.5 px-1 ${index > 0 ? "border-l border-line" : ""}`}
                 >
                     <AppText variant="meta" tone="muted" className="text-center">
                         {label}

@@ -22,7 +22,12 @@ export default function TabHeader({ eyebrow, title, actions, children }: TabHead
                     <AppText variant="label" tone="brand" className="uppercase">
                         {eyebrow}
                     </AppText>
-                    <AppText variant="title" role="heading" numberOfLines={2}>
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        numberOfLines={title.includes(" ") ? 2 : 1}
+                        adjustsFontSizeToFit
+                    >
                         {title}
                     </AppText>
                 </View>
