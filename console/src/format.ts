@@ -4,7 +4,7 @@ import * as locale from "@seedhi/core/locales/translator";
 
 export const translator = locale.createTranslator({ en }, "en");
 
-export function formatDate(dateOrInstant: string): string {
+function formatDate(dateOrInstant: string): string {
     return locale.formatDate(translator, dateOrInstant);
 }
 

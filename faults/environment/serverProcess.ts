@@ -20,7 +20,7 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
     let child: ChildProcess | undefined;
     process.on("exit", () => child?.kill("SIGKILL"));
 
-    async function start(settings: Record<string, string>): Promise<void> {
+    async function startProcess(settings: Record<string, string>): Promise<void> {
         const startedChild = spawn(process.execPath, ["server/dist/main.js"], {
             cwd: repositoryDirectory,
             env: { ...settings, PROCESS_ROLE: role, [portSetting]: String(port) },
@@ -46,7 +46,10 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
     }
 
     /** Resolves to the exit code, or null if the signal was not handled or nothing was running. */
-    async function stop(signal: "SIGKILL" | "SIGTERM", timeoutMs = 10_000): Promise<number | null> {
+    async function stopProcess(
+        signal: "SIGKILL" | "SIGTERM",
+        timeoutMs = 10_000,
+    ): Promise<number | null> {
         if (!child) return null;
         const exit = once(child, "exit") as Promise<[number | null]>;
         child.kill(signal);
@@ -56,5 +59,5 @@ export async function createServerProcess(name: string, role: "api" | "worker", 
         return exitCode;
     }
 
-    return { name, port, start, stop };
+    return { name, port, start: startProcess, stop: stopProcess };
 }

@@ -1,10 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
+const subscribeToConnectivity = (onChange: () => void) => onlineManager.subscribe(onChange);
 const isOnline = () => onlineManager.isOnline();
 
 /** False while the phone has no connection or the API does not answer. */
 export function useIsOnline(): boolean {
-    return useSyncExternalStore(subscribe, isOnline);
+    return useSyncExternalStore(subscribeToConnectivity, isOnline);
 }

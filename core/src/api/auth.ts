@@ -28,10 +28,10 @@ export const OTP_RESEND_DELAY_SECONDS = 30;
 const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
 
 /** What the user must complete before the main screens open. */
-export const signInStepSchema = z.enum(["identity_check", "onboarding", "complete"]);
+const signInStepSchema = z.enum(["identity_check", "onboarding", "complete"]);
 export type SignInStep = z.output<typeof signInStepSchema>;
 
-export const signInSchema = tokensSchema.extend({ userId: z.uuid(), step: signInStepSchema });
+const signInSchema = tokensSchema.extend({ userId: z.uuid(), step: signInStepSchema });
 export type SignIn = z.output<typeof signInSchema>;
 
 export const requestOtpEndpoint = defineEndpoint({

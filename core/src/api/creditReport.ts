@@ -24,7 +24,7 @@ export const accountGroupSchema = z.enum([
 export type AccountGroup = z.output<typeof accountGroupSchema>;
 
 /** The product name shown to users. Several bureau type codes map to each. */
-export const accountTypeSchema = z.enum([
+const accountTypeSchema = z.enum([
     "credit_card",
     "secured_card",
     "other_card",

@@ -17,7 +17,6 @@ const disputeReasonSchema = z.enum([
     "account_not_mine",
     "enquiry_not_mine",
 ]);
-export type DisputeReason = z.output<typeof disputeReasonSchema>;
 
 /** What may be wrong with one entry. Disputes are free, so an account is only summarized. */
 const claimSchema = z.discriminatedUnion("reason", [

@@ -47,7 +47,7 @@ export function encodeRequest(endpoint: Endpoint, request: unknown = {}): HttpRe
 }
 
 /** Converts the JSON body of an error response to an `ApiError`. */
-export function decodeProblem(body: unknown): ApiError {
+function decodeProblem(body: unknown): ApiError {
     const problem = problemSchema.safeParse(body);
     if (!problem.success) return new ApiError("internal_error");
     const { code, ...details } = problem.data;

@@ -69,7 +69,7 @@ async function runDevelopment(): Promise<void> {
         apiPort: Number(process.env.PORT ?? 4000),
         standInPort: Number(process.env.STANDIN_PORT ?? 4100),
         lanHost,
-        settings: { CORS_ORIGINS: appOrigins.join(","), ...process.env },
+        settings: { CORS_ORIGINS: appOrigins.join(","), LOG_LEVEL: "error", ...process.env },
         openStore: createFileStores(join(cacheDirectory, `stand-ins-${database?.oid}.bin`)),
         printLine: console.log,
     });

@@ -17,7 +17,7 @@ export const secureUrlSetting = urlSetting.refine(
     "must use https unless the host is loopback",
 );
 
-export const secretSetting = requiredSetting.refine(
+const secretSetting = requiredSetting.refine(
     (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SYMBOLS,
     `must be at least ${MIN_SECRET_LENGTH} random characters`,
 );

@@ -37,7 +37,7 @@ function matchDocument({ userId, applicationId, type }: DocumentKey) {
     );
 }
 
-export function describeDocument(
+function describeDocument(
     { cipher }: Context,
     row: Omit<DocumentRow, "encryptedContent">,
 ): ApplicationDocument & { applicationId: string } {

@@ -34,7 +34,7 @@ export function createUserAuthenticators({
         return new Map(rows.map((row) => [row.tokenHash, row]));
     });
 
-    async function authenticate(request: FastifyRequest, requiresIdentityCheck: boolean) {
+    async function authenticateToken(request: FastifyRequest, requiresIdentityCheck: boolean) {
         const token = /^bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
         const session = token === undefined ? undefined : await readSession(hashToken(token));
         if (
@@ -50,7 +50,7 @@ export function createUserAuthenticators({
     }
 
     return {
-        session: (request) => authenticate(request, false),
-        user: (request) => authenticate(request, true),
+        session: (request) => authenticateToken(request, false),
+        user: (request) => authenticateToken(request, true),
     };
 }

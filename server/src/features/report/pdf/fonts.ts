@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import type { ReportLanguage } from "@seedhi/core/api/report";
 
 /** Unicode script names. Each needs its `@expo-google-fonts/noto-sans-<script>` package. */
-export const LANGUAGE_SCRIPTS: Record<ReportLanguage, string> = {
+const LANGUAGE_SCRIPTS: Record<ReportLanguage, string> = {
     en: "Latin",
     hi: "Devanagari",
     bn: "Bengali",
