@@ -51,17 +51,22 @@ function compareEnquiries(previous: CreditReport, current: CreditReport): Report
     ];
 }
 
+/** Groups by code first, so that only the changes of one code are sorted against each other. */
+function orderBySignificance(changes: ReportChange[]): ReportChange[] {
+    const changesByCode = new Map(CHANGE_CODES.map((code) => [code, [] as ReportChange[]]));
+    for (const change of changes) changesByCode.get(change.code)?.push(change);
+    return [...changesByCode.values()].flatMap((group) =>
+        group.sort((a, b) => (b.values.difference ?? 0) - (a.values.difference ?? 0)),
+    );
+}
+
 /** Lists what differs between two reports of one bureau, the most significant change first. */
 export function compareReports(previous: CreditReport, current: CreditReport): ReportChange[] {
-    return [
+    return orderBySignificance([
         ...compareAccounts(previous.accounts, current.accounts),
         ...compareUtilisation(previous, current),
         ...compareEnquiries(previous, current),
-    ].sort(
-        (a, b) =>
-            CHANGE_CODES.indexOf(a.code) - CHANGE_CODES.indexOf(b.code) ||
-            (b.values.difference ?? 0) - (a.values.difference ?? 0),
-    );
+    ]);
 }
 
 export function isScoreChangeUnexplained(scoreChange: number, changes: ReportChange[]): boolean {
