@@ -6,6 +6,7 @@ export default defineConfig({
     testDir: "e2e",
     outputDir: "test-results/e2e",
     fullyParallel: true,
+    workers: "75%",
     forbidOnly: true,
     timeout: 180_000,
     expect: { timeout: 20_000 },
