@@ -4,10 +4,6 @@ import * as locale from "@seedhi/core/locales/translator";
 
 export const translator = locale.createTranslator({ en }, "en");
 
-function formatDate(dateOrInstant: string): string {
-    return locale.formatDate(translator, dateOrInstant);
-}
-
 export function formatDateTime(instant: string): string {
     return locale.formatDateTime(translator, instant);
 }
